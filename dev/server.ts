@@ -1,0 +1,26 @@
+import { readSettings } from "@/server/settings";
+import { type RunningServer, startServer } from "@/server/start";
+
+import { createDatabaseIfMissing } from "./server/create-database";
+import { printedMail, printedSms } from "./server/printed-messages";
+
+const DEV_SETTINGS = {
+  PAPERS_DIR: ".cache/papers",
+  SERVER_SECRET: "for-development-only-and-no-secret",
+  TRUSTED_PROXIES: "none",
+  CORS_ORIGINS: "*",
+  BLOCKED_WORDS: "代考,内部指标",
+  LOG_LEVEL: "warn",
+};
+
+/** The real server on DATABASE_URL, with stand-ins for outside services. Rejects if PostgreSQL does not answer. */
+export async function startDevServer(): Promise<RunningServer> {
+  const settings = readSettings({ ...DEV_SETTINGS, ...process.env });
+  await createDatabaseIfMissing(settings.DATABASE_URL);
+  const server = await startServer({
+    settings,
+    mail: printedMail,
+    sms: printedSms,
+  });
+  return server;
+}

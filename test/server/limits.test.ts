@@ -1,0 +1,82 @@
+import { afterAll, beforeAll, describe, expect, test } from "vitest";
+
+import { callerOf } from "@/server/limits/caller";
+import { createCounters } from "@/server/limits/counters";
+import { sweep } from "@/server/sweep";
+import { startTestServer } from "@/test/support/server";
+
+const limit = { name: "test", max: 10, windowSeconds: 600 };
+let first, second, counters;
+
+beforeAll(async () => {
+  first = await startTestServer();
+  second = await startTestServer({ databaseUrl: first.settings.DATABASE_URL });
+  counters = [first, second].map(({ db, settings }) =>
+    createCounters(db, settings.SERVER_SECRET),
+  );
+});
+
+afterAll(async () => {
+  await second.stop();
+  await first.stop();
+});
+
+const endAllWindows = () =>
+  first.db
+    .updateTable("counters")
+    .set({ expires_at: new Date(0) })
+    .execute();
+const isGranted = async (subject, amount) =>
+  (await counters[0].take(limit, subject, amount)).granted;
+
+describe("counters", () => {
+  test("two instances together grant exactly the limit", async () => {
+    const takes = await Promise.all(
+      Array.from({ length: 60 }, (_, index) =>
+        counters[index % 2].take(limit, "a"),
+      ),
+    );
+    expect(takes.filter((take) => take.granted)).toHaveLength(10);
+    expect(
+      takes.find((take) => !take.granted).retryAfterSeconds,
+    ).toBeGreaterThan(500);
+  });
+
+  test("an amount that does not fit takes nothing, and one given back can be taken again", async () => {
+    expect(await isGranted("b", 11)).toBe(false);
+    expect(await isGranted("b", 7)).toBe(true);
+    expect(await isGranted("b", 4)).toBe(false);
+    expect(await isGranted("b", 3)).toBe(true);
+    await counters[1].giveBack(limit, "b", 2);
+    expect(await isGranted("b", 3)).toBe(false);
+    expect(await isGranted("b", 2)).toBe(true);
+  });
+
+  test("a new window starts from nothing", async () => {
+    await isGranted("c", 10);
+    await endAllWindows();
+    expect(await isGranted("c", 10)).toBe(true);
+    expect(await isGranted("c", 1)).toBe(false);
+  });
+
+  test("a subject is stored only as a hash, until its window is swept", async () => {
+    await endAllWindows();
+    await isGranted("192.0.2.7", 1);
+    await sweep(first.db);
+    const rows = await first.db.selectFrom("counters").select("key").execute();
+    expect(rows).toEqual([{ key: expect.not.stringContaining("192.0.2.7") }]);
+  });
+});
+
+test("a caller is an IPv4 address or an IPv6 /64", () => {
+  expect(callerOf({ ip: "::ffff:192.0.2.1" })).toBe(
+    callerOf({ ip: "192.0.2.1" }),
+  );
+  expect(callerOf({ ip: "192.0.2.2" })).not.toBe(callerOf({ ip: "192.0.2.1" }));
+  expect(callerOf({ ip: "2001:db8:0:1::1" })).toBe(
+    callerOf({ ip: "2001:db8:0:1:ffff::2" }),
+  );
+  expect(callerOf({ ip: "2001:db8:0:2::1" })).not.toBe(
+    callerOf({ ip: "2001:db8:0:1::1" }),
+  );
+});

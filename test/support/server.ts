@@ -1,0 +1,65 @@
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
+
+import { createHttpApi } from "@/api/client/http-api";
+import { createSmtpMailer } from "@/server/messages/mail";
+import { createSmsGateway } from "@/server/messages/sms";
+import { readSettings } from "@/server/settings";
+import { startServer } from "@/server/start";
+
+import { startMailbox, startSmsGateway } from "./messages";
+import { createTestDatabase } from "./postgres";
+
+/**
+ * The real server on loopback, with its real mail and SMS clients, on a throw-away database.
+ * `env` overrides settings and `deps` what an entry hands in. Pass `databaseUrl` to share a database.
+ */
+export async function startTestServer({
+  env = {},
+  deps = {},
+  databaseUrl = undefined,
+} = {}) {
+  const [database, mailbox, smsGateway, papersFolder] = await Promise.all([
+    databaseUrl ? { url: databaseUrl } : createTestDatabase(),
+    startMailbox(),
+    startSmsGateway(),
+    mkdtemp(path.join(tmpdir(), "zemu-papers-")),
+  ]);
+
+  const settings = readSettings({
+    DATABASE_URL: database.url,
+    PAPERS_DIR: papersFolder,
+    PORT: "0",
+    LOG_LEVEL: "silent",
+    SERVER_SECRET: "a-secret-for-tests-and-nothing-else",
+    // Lets a test play several callers, with X-Forwarded-For.
+    TRUSTED_PROXIES: "127.0.0.1",
+    CORS_ORIGINS: "*",
+    ...env,
+  });
+  const server = await startServer({
+    settings,
+    mail: createSmtpMailer(mailbox.url, "codes@zemu.test"),
+    sms: createSmsGateway(smsGateway.url, smsGateway.token),
+    ...deps,
+  });
+
+  return {
+    ...server,
+    settings,
+    mailbox,
+    smsGateway,
+    api: createHttpApi({ baseUrl: server.url, fetch }),
+    async stop() {
+      server.app.server.closeAllConnections();
+      await server.stop();
+      await Promise.all([
+        database.stop?.(),
+        mailbox.stop(),
+        smsGateway.stop(),
+        rm(papersFolder, { recursive: true }),
+      ]);
+    },
+  };
+}
