@@ -14,6 +14,8 @@ import SHORT_NAMES from "./short-names/colleges.json";
 
 export interface SearchableCollege extends College, Spoken {
   formerNames: readonly string[];
+  /** Other spellings in admission lists. */
+  aliases?: readonly string[];
 }
 
 const REGIONS = [
@@ -148,6 +150,7 @@ export function createCollegeSearch<Item extends SearchableCollege>(
   addForEach(({ key }) => [key]);
   addForEach(({ formerKeys }) => formerKeys);
   addNames(names, pairShortNames(names, SHORT_NAMES, SHARED_SHORT_NAMES));
+  addForEach(({ item }) => item.aliases?.map(nameKey) ?? []);
   addForEach(contractionsOf);
   addNames(names, campusNames(names, campusesOf));
 

@@ -1,0 +1,24 @@
+import type { College } from "@/lib/admission/college";
+import { provinceOf } from "@/lib/admission/provinces";
+import { joinFacts } from "@/lib/format";
+import type { Translate } from "@/lib/i18n";
+
+const MUNICIPALITIES = ["北京", "天津", "上海", "重庆"];
+
+/** 湖北武汉, or 北京 alone. 河北工业大学 is registered in Hebei and stands in 天津, so it gets 天津. */
+export function placeOf({ provinceCode, city }: College): string {
+  const town = city.replace(/市$/, "");
+  const province = provinceOf(provinceCode).name;
+  if (MUNICIPALITIES.includes(town)) return town;
+  return town === province ? city : province + town;
+}
+
+/** 湖北武汉 · 综合 · 公办 · 本科. */
+export function describeCollege(t: Translate, college: College): string {
+  return joinFacts(
+    placeOf(college),
+    college.type !== "other" && t(`terms.type.${college.type}`),
+    t(`terms.ownership.${college.ownership}`),
+    t(`terms.level.${college.level}`),
+  );
+}
