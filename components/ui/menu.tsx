@@ -1,0 +1,122 @@
+import { Children, Fragment, isValidElement, type ReactNode } from "react";
+import { View } from "react-native";
+
+import type { Tone } from "@/constants/theme";
+
+import { Card, Divider } from "./card";
+import { Icon, type IconName, IconTile } from "./icon";
+import { Text } from "./text";
+import { Touchable } from "./touchable";
+
+/** One card of rows with dividers between them. */
+export function MenuGroup({
+  title,
+  children,
+}: {
+  title?: string;
+  children: ReactNode;
+}) {
+  return (
+    <View className="gap-1.5">
+      {title !== undefined && (
+        <Text role="heading" variant="caption" color="muted" className="px-4">
+          {title}
+        </Text>
+      )}
+      <Card flush>
+        {Children.toArray(children)
+          .filter(isValidElement)
+          .map((row, index) => (
+            <Fragment key={row.key}>
+              {index > 0 && <Divider inset />}
+              {row}
+            </Fragment>
+          ))}
+      </Card>
+    </View>
+  );
+}
+
+interface RowLabelProps {
+  label: string;
+  detail?: string;
+  icon?: IconName;
+  tone?: Tone;
+  destructive?: boolean;
+}
+
+const ROW = "min-h-[52px] flex-row items-center gap-3 px-4 py-3";
+
+function RowLabel({
+  label,
+  detail,
+  icon,
+  tone = "blue",
+  destructive,
+}: RowLabelProps) {
+  return (
+    <>
+      {icon && <IconTile solid name={icon} tone={destructive ? "red" : tone} />}
+      <View className="flex-1">
+        <Text variant="row" color={destructive ? "red" : "main"}>
+          {label}
+        </Text>
+        {detail !== undefined && (
+          <Text variant="caption" color="muted">
+            {detail}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+}
+
+interface MenuRowProps extends RowLabelProps {
+  value?: string;
+  onPress?: () => void;
+}
+
+export function MenuRow({ value, onPress, ...label }: MenuRowProps) {
+  const content = (
+    <>
+      <RowLabel {...label} />
+      {value !== undefined && (
+        <Text color="muted" className="max-w-[55%] text-right">
+          {value}
+        </Text>
+      )}
+    </>
+  );
+  if (!onPress) return <View className={ROW}>{content}</View>;
+  return (
+    <Touchable role="button" feedback="row" onPress={onPress} className={ROW}>
+      {content}
+      <Icon name="chevron-forward" size={16} color="faint" />
+    </Touchable>
+  );
+}
+
+interface SwitchRowProps extends RowLabelProps {
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+/** The whole row is the switch, which makes a far larger target than the knob. */
+export function SwitchRow({ value, onChange, ...label }: SwitchRowProps) {
+  return (
+    <Touchable
+      role="switch"
+      feedback="row"
+      selected={value}
+      onPress={() => onChange(!value)}
+      className={ROW}
+    >
+      <RowLabel {...label} />
+      <View
+        className={`h-7 w-12 justify-center rounded-full px-0.5 ${value ? "items-end bg-action" : "items-start bg-faint"}`}
+      >
+        <View className="h-6 w-6 rounded-full bg-white" />
+      </View>
+    </Touchable>
+  );
+}
