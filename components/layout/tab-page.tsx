@@ -1,0 +1,53 @@
+import { useScrollToTop } from "expo-router";
+import { type ReactNode, useRef } from "react";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Text } from "@/components/ui/text";
+import { useColors } from "@/hooks/use-theme";
+
+import { Themed } from "./themed";
+
+interface TabPageProps {
+  title: string;
+  subtitle: string;
+  /** At the end of the title's line. */
+  aside?: ReactNode;
+  children: ReactNode;
+}
+
+/** The open page of a tab: a large title and no bar, with tinted cards on a plain ground. */
+export function TabPage({ title, subtitle, aside, children }: TabPageProps) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const scroller = useRef<ScrollView>(null);
+  useScrollToTop(scroller);
+
+  return (
+    <Themed
+      role="main"
+      colors={{ ...colors, page: colors.bar, card: colors["open-card"] }}
+      className="flex-1 bg-bar"
+      style={{ paddingTop: insets.top }}
+    >
+      <ScrollView
+        ref={scroller}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="w-full max-w-column gap-5 self-center px-5 pb-8 pt-6"
+      >
+        <View>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+            <Text role="heading" variant="display">
+              {title}
+            </Text>
+            {aside}
+          </View>
+          <Text variant="label" strong={false} color="muted">
+            {subtitle}
+          </Text>
+        </View>
+        {children}
+      </ScrollView>
+    </Themed>
+  );
+}

@@ -1,0 +1,80 @@
+import { test as base, expect } from "@playwright/test";
+
+/** What a test may set before the app starts. */
+const DEFAULTS = {
+  membership: "free",
+  backend: "server",
+  serverUrl: undefined,
+  language: undefined,
+};
+
+function storedItems({ language, ...switches }) {
+  const items = Object.entries({ ...switches, hideControls: true }).map(
+    ([name, value]) => [`zemu-dev\\${name}`, value],
+  );
+  if (language)
+    items.push([
+      "zemu\\settings",
+      JSON.stringify({ state: { language }, version: 1 }),
+    ]);
+  return items.filter(([, value]) => value !== undefined);
+}
+
+/** Starts the app at `path`, or restarts it: what it stored is kept, and `options` apply to the first start only. */
+export async function openApp(page, path = "/", options = {}) {
+  await page.addInitScript(
+    (items) => {
+      if (localStorage.getItem("seeded")) return;
+      localStorage.setItem("seeded", "yes");
+      for (const [key, value] of items) localStorage.setItem(key, value);
+    },
+    storedItems({ ...DEFAULTS, ...options }),
+  );
+  // A browser loads the app's own files over the network; a phone has them installed.
+  await page.context().setOffline(false);
+  await page.goto(path);
+  await expect(page.getByRole("main").first()).toBeVisible({ timeout: 90_000 });
+}
+
+/** Airplane mode, once the app has started. */
+export async function openAppOffline(page, path, options) {
+  await openApp(page, path, options);
+  await page.context().setOffline(true);
+}
+
+export const test = base.extend({
+  // An on-disk profile installs the database several times faster than an in-memory one.
+  context: async (
+    {
+      playwright,
+      launchOptions,
+      baseURL,
+      viewport,
+      colorScheme,
+      locale,
+      timezoneId,
+      permissions,
+    },
+    run,
+  ) => {
+    const context = await playwright.chromium.launchPersistentContext("", {
+      ...launchOptions,
+      baseURL,
+      viewport,
+      colorScheme,
+      locale,
+      timezoneId,
+      permissions,
+    });
+    const crashes = [];
+    context.on("weberror", (crash) => crashes.push(crash.error().message));
+    // Against a dev server, an edit must not reload the page in the middle of a test.
+    await context.routeWebSocket(/\/(hot|message)/, () => {});
+    await run(context);
+    await context.close();
+    expect(crashes).toEqual([]);
+  },
+  page: ({ context }, run) => run(context.pages()[0]),
+});
+
+export { expect };
