@@ -1,8 +1,10 @@
 import { readSettings } from "@/server/settings";
 import { type RunningServer, startServer } from "@/server/start";
 
+import { SAMPLE_COLLEGE, TEST_LOGIN } from "./sample-circle";
 import { createDatabaseIfMissing } from "./server/create-database";
 import { printedMail, printedSms } from "./server/printed-messages";
+import { seedCircle } from "./server/seed-circle";
 
 const DEV_SETTINGS = {
   PAPERS_DIR: ".cache/papers",
@@ -22,5 +24,9 @@ export async function startDevServer(): Promise<RunningServer> {
     mail: printedMail,
     sms: printedSms,
   });
+  await seedCircle(server.db);
+  console.log(
+    `Sign in as ${TEST_LOGIN.email}; codes are printed here. ${SAMPLE_COLLEGE.name} has sample posts.`,
+  );
   return server;
 }

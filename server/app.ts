@@ -5,6 +5,9 @@ import {
   validatorCompiler,
 } from "fastify-type-provider-zod";
 
+import { accountRoutes } from "./accounts/account-routes";
+import { signInRoutes } from "./accounts/sign-in-routes";
+import { circleRoutes } from "./circle/routes";
 import type { ServerContext, ServerDeps } from "./context";
 import { replyWithError } from "./error-handler";
 import { healthRoutes } from "./health";
@@ -46,6 +49,9 @@ export async function buildServer(deps: ServerDeps): Promise<FastifyInstance> {
 
   app.register(healthRoutes, context);
   app.register(paperRoutes, context);
+  app.register(signInRoutes, context);
+  app.register(accountRoutes, context);
+  app.register(circleRoutes, context);
 
   await app.ready();
   return app;

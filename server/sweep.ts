@@ -5,7 +5,7 @@ import { HOUR, NOW } from "./database/time";
 
 /** Expired rows are already ignored; removing them keeps no trace of a caller longer than needed. */
 export async function sweep(db: Db): Promise<void> {
-  for (const table of ["counters"] as const) {
+  for (const table of ["counters", "codes", "sessions"] as const) {
     await db.deleteFrom(table).where("expires_at", "<=", NOW).execute();
   }
 }

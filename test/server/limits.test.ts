@@ -3,6 +3,7 @@ import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { callerOf } from "@/server/limits/caller";
 import { createCounters } from "@/server/limits/counters";
 import { sweep } from "@/server/sweep";
+import { expireAll } from "@/test/support/members";
 import { startTestServer } from "@/test/support/server";
 
 const limit = { name: "test", max: 10, windowSeconds: 600 };
@@ -21,11 +22,6 @@ afterAll(async () => {
   await first.stop();
 });
 
-const endAllWindows = () =>
-  first.db
-    .updateTable("counters")
-    .set({ expires_at: new Date(0) })
-    .execute();
 const isGranted = async (subject, amount) =>
   (await counters[0].take(limit, subject, amount)).granted;
 
@@ -54,13 +50,13 @@ describe("counters", () => {
 
   test("a new window starts from nothing", async () => {
     await isGranted("c", 10);
-    await endAllWindows();
+    await expireAll(first, "counters");
     expect(await isGranted("c", 10)).toBe(true);
     expect(await isGranted("c", 1)).toBe(false);
   });
 
   test("a subject is stored only as a hash, until its window is swept", async () => {
-    await endAllWindows();
+    await expireAll(first, "counters");
     await isGranted("192.0.2.7", 1);
     await sweep(first.db);
     const rows = await first.db.selectFrom("counters").select("key").execute();
