@@ -48,7 +48,9 @@ function readWholeNumber(
   if (value === undefined) return { fault: "notANumber" };
   if (figure.startsWith("-") || value < min || value > max)
     return { fault: "outOfRange" };
-  return Number.isInteger(value) ? { value } : { fault: "fraction" };
+  // "23.000" may be 23 or 23,000.
+  const isWhole = Number.isInteger(value) && !figure.endsWith(".000");
+  return isWhole ? { value } : { fault: "fraction" };
 }
 
 /** A score as people type it: "600", "６００", " 600 分". */

@@ -11,6 +11,7 @@ CREATE TABLE user_report (
   title TEXT NOT NULL,
   item_count INTEGER NOT NULL,
   data_version TEXT NOT NULL,
+  insight_outdated INTEGER NOT NULL,
   ai_insight TEXT,
   report TEXT NOT NULL
 );

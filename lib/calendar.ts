@@ -1,0 +1,16 @@
+import moment from "moment";
+
+/** Calendar days from now to a local date (YYYY-MM-DD): 0 on the day itself, negative once it is past. */
+export function daysUntil(date: string, now: Date): number {
+  return moment(date).diff(moment(now).startOf("day"), "days");
+}
+
+const EXAM_DAYS = 3;
+
+/** The first day of the exam that is under way or comes next. */
+export function nextGaokao(now: Date): string {
+  const thisYears = `${now.getFullYear()}-06-07`;
+  return daysUntil(thisYears, now) > -EXAM_DAYS
+    ? thisYears
+    : `${now.getFullYear() + 1}-06-07`;
+}
