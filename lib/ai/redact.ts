@@ -1,7 +1,7 @@
 import { PROVINCES } from "@/lib/admission/provinces";
 
-/** Stands where a number was, so that the sentence still reads. */
-export const REDACTED = "（已隐去）";
+/** Stands where a number was. It is one word and shorter than any, so a text stays within its limits. */
+export const REDACTED = "XXXX";
 
 const SPOKEN_DIGITS = "零一二三四五六七八九";
 
@@ -70,4 +70,27 @@ export function redact(text: string): string {
     end = match.index + match[0].length;
   }
   return kept + text.slice(end);
+}
+
+/** The app applies these before it sends, and the server again, for callers other than the app. */
+export function redactChat<
+  Chat extends {
+    question: string;
+    history?: { question: string; answer: string }[];
+  },
+>(chat: Chat): Chat {
+  return {
+    ...chat,
+    question: redact(chat.question),
+    history: chat.history?.map(({ question, answer }) => ({
+      question: redact(question),
+      answer: redact(answer),
+    })),
+  };
+}
+
+export function redactEssay<Essay extends { prompt: string; text: string }>(
+  essay: Essay,
+): Essay {
+  return { ...essay, prompt: redact(essay.prompt), text: redact(essay.text) };
 }
