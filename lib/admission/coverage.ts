@@ -32,6 +32,10 @@ export type DataGap =
   | "noVocationalRanks"
   | "noVocationalMajors";
 
+/** Beijing, Tianjin and Shanghai admit to 专科 on three subjects, so those lines cannot be set beside a total score. */
+export const hasThreeSubjectVocationalScores = ({ code }: Province): boolean =>
+  ["11", "12", "31"].includes(code);
+
 const FEW_COLLEGES = 100;
 
 /** What a family should know is missing from a province's data, worked out from what is held. */

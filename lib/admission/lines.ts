@@ -14,7 +14,7 @@ export const ADMISSION_TYPES = [
   "joint",
   /** 预科. */
   "preparatory",
-  /** 民族班, teaching in a minority language, Xinjiang's 单列类 and Tibet's A类. */
+  /** 民族班, teaching in a minority language, and Xinjiang's 单列类. */
   "ethnic",
   /** 定向: tied to a job afterwards. */
   "directed",
@@ -34,10 +34,11 @@ export type Figure =
 
 /**
  * Where a rank comes from: that year's table, an estimated table, or the line's source. Outside the
- * table there may be only a bound: "within" its top row, or "beyond" its last.
+ * table there may be only a bound: "within" its top row, or "beyond" its last. "ceiling" is
+ * Shanghai's 580, published for any line from 580 up: the true score and rank are this good or better.
  */
 export type RankKind =
-  "table" | "estimate" | "source" | "within" | "beyond" | "none";
+  "table" | "estimate" | "source" | "ceiling" | "within" | "beyond" | "none";
 
 /** One year's lowest admitted score. */
 export interface Line {
