@@ -1,6 +1,7 @@
 import type { RemoteApi } from "@/services/remote-api";
 
 import { createStandInAccounts } from "./accounts";
+import { standInAi, standInPurchases } from "./ai";
 import { createStandInCircle } from "./circle";
 import { type StandInMode, withMode } from "./mode";
 import { standInPapers } from "./papers";
@@ -10,6 +11,8 @@ export function createStandInApi(getMode: () => StandInMode): RemoteApi {
   const members = createStandInAccounts();
   const circle = createStandInCircle(members);
   return {
+    ai: withMode(standInAi, getMode),
+    purchases: withMode(standInPurchases, getMode),
     papers: withMode(standInPapers, getMode),
     signIn: withMode(members.signIn, getMode),
     account: (token) => withMode(members.account(token), getMode),
