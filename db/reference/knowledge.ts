@@ -34,9 +34,7 @@ export async function listQaEntries(db: Sql): Promise<QaEntry[]> {
 export async function loadQaSearch(db: Sql): Promise<QaSearch> {
   const [entries, homophones] = await Promise.all([
     listQaEntries(db),
-    db.all<{ characters: string }>(
-      "SELECT characters FROM qa_homophones ORDER BY sound",
-    ),
+    db.all<{ characters: string }>("SELECT characters FROM qa_homophones"),
   ]);
   return createQaSearch(
     entries,

@@ -1,12 +1,17 @@
+import sortBy from "lodash/sortBy";
 import MiniSearch from "minisearch";
 
+import { findProvince, PROVINCES } from "@/lib/admission/provinces";
 import { tidy } from "@/lib/input/tidy";
 
+import { createMeasures, type Phrase, phraseOf } from "./overlap";
 import type { Homophones, QaEntry } from "./qa";
+import { createRespeller } from "./respell";
+import { plainWording } from "./wording";
 
 export interface QaMatch {
   entry: QaEntry;
-  /** From 0 to 1: how much of the question the entry accounts for. */
+  /** From 0 to 1: how well the question and the entry account for each other. */
   confidence: number;
 }
 
@@ -23,30 +28,114 @@ export type QaSearch = (
 ) => QaMatch[];
 
 /** From here up a match can be given as the answer; below, it is only a suggestion. */
-export const CONFIDENT = 0.5;
+export const CONFIDENT = 0.58;
+const WORTH_SUGGESTING = 0.48;
 
-const bigrams = (text: string) =>
-  [...tidy(text)].slice(1).map((_, at) => tidy(text).slice(at, at + 2));
+/** Fitted on scripts/eval-knowledge/tuning.yaml, then rounded. */
+const WEIGHTS = {
+  relevance: 0.2,
+  covered: 0.25,
+  phrasing: 0.2,
+  subject: 0.2,
+  familiar: 0.15,
+};
+/** Lets the asker's province win over the general answer to the same question. */
+const OWN_PROVINCE = 1.1;
 
+const SHORTLIST = 20;
+const LONGEST_QUESTION = 500;
+
+const NAMED_PROVINCE = new RegExp(
+  `(${PROVINCES.map(({ name }) => name).join("|")})(?!大学)`,
+);
+
+function prepare(entry: QaEntry, id: number) {
+  const wordings = [...entry.question.split("？"), ...entry.variants].map(
+    plainWording,
+  );
+  const asks = [...wordings, ...entry.keywords.map(plainWording)].join(" ");
+  const phrasings = wordings.map(phraseOf);
+  return {
+    id,
+    entry,
+    asks,
+    phrasings,
+    // A province's entry gathers several facts, so each of its phrasings is a subject.
+    subjects: entry.provinceCode ? phrasings : phrasings.slice(0, 1),
+    text: phraseOf(`${asks} ${plainWording(entry.answer)}`),
+  };
+}
+
+type Document = ReturnType<typeof prepare>;
+
+/**
+ * BM25 draws up a shortlist. Its scores do not tell whether the best entry is any good, so each
+ * entry on it is then measured against the question, both ways round.
+ */
 export function createQaSearch(
   entries: readonly QaEntry[],
-  _homophones: Homophones,
+  homophones: Homophones,
 ): QaSearch {
-  const index = new MiniSearch<QaEntry>({
-    fields: ["question", "variants", "keywords"],
-    tokenize: bigrams,
+  const documents = entries.map(prepare);
+  const { overlap, familiarity } = createMeasures(
+    documents.map(({ text }) => text),
+  );
+  const respell = createRespeller(entries, homophones);
+  const index = new MiniSearch({
+    fields: ["asks"],
+    tokenize: (text) =>
+      text.split(" ").flatMap((clause) => [...phraseOf(clause).terms]),
   });
-  index.addAll(entries);
-  return (question, { limit = 5 } = {}) =>
-    index
-      .search(question)
+  index.addAll(documents);
+
+  function shortlist(wording: string, provinceCode: string | undefined) {
+    const hits = index.search(wording).flatMap(({ id, score }) => {
+      const document = documents[id as number];
+      const only = document?.entry.provinceCode;
+      return document && (!only || only === provinceCode)
+        ? [{ document, score }]
+        : [];
+    });
+    return hits.slice(0, SHORTLIST).map(({ document, score }) => ({
+      document,
+      relevance: score / (hits[0]?.score ?? score),
+    }));
+  }
+
+  function fit(asked: Phrase, document: Document, relevance: number): number {
+    const { entry, text, phrasings, subjects } = document;
+    const likeness = (other: Phrase) =>
+      Math.sqrt(overlap(other, asked) * overlap(asked, other));
+    const sum =
+      WEIGHTS.relevance * relevance +
+      WEIGHTS.covered * overlap(asked, text) +
+      WEIGHTS.phrasing * Math.max(...phrasings.map(likeness)) +
+      WEIGHTS.subject *
+        Math.max(...subjects.map((subject) => overlap(subject, asked))) +
+      WEIGHTS.familiar * familiarity(asked);
+    return entry.provinceCode ? sum * OWN_PROVINCE : sum;
+  }
+
+  return (question, { provinceCode, limit = 5 } = {}) => {
+    const typed = respell(tidy(question).slice(0, LONGEST_QUESTION));
+    const named = findProvince(NAMED_PROVINCE.exec(typed)?.[0] ?? "")?.code;
+    const wording = plainWording(typed);
+    if (wording === "") {
+      const own = entries.filter((entry) => entry.provinceCode === named);
+      return own
+        .slice(0, limit)
+        .map((entry) => ({ entry, confidence: WORTH_SUGGESTING }));
+    }
+
+    const asked = phraseOf(wording);
+    const fits = shortlist(wording, named ?? provinceCode)
+      .map(({ document, relevance }) => ({
+        ...document,
+        score: fit(asked, document, relevance),
+      }))
+      .filter(({ score }) => score >= WORTH_SUGGESTING);
+    return sortBy(fits, ({ score }) => -score)
       .slice(0, limit)
-      .flatMap(({ id, terms }) =>
-        entries
-          .filter((entry) => entry.id === id)
-          .map((entry) => ({
-            entry,
-            confidence: terms.length / bigrams(question).length,
-          })),
-      );
+      .map(({ entry, score }) => ({ entry, confidence: Math.min(score, 1) }));
+  };
 }

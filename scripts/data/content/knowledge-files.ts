@@ -8,6 +8,8 @@ import { z } from "zod";
 import { type Article, ARTICLE_CATEGORIES } from "@/lib/knowledge/article";
 import { QA_TOPICS, type QaEntry } from "@/lib/knowledge/qa";
 
+import { provinceEntries } from "./province-entries";
+
 const CONTENT = path.resolve(__dirname, "../../../content");
 
 const slug = z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/);
@@ -34,7 +36,7 @@ const qaFileSchema = z.strictObject({
       id: slug,
       question: text,
       variants: z.array(text).min(3),
-      keywords: z.array(z.coerce.string()).min(1),
+      keywords: z.array(text).min(1),
       answer: text,
       basis: text.optional(),
       article: slug.optional(),
@@ -75,7 +77,8 @@ export function readArticles(): Article[] {
 }
 
 export function readQaEntries(): QaEntry[] {
-  return QA_TOPICS.filter((topic) => topic !== "provinces").flatMap((topic) => {
+  return QA_TOPICS.flatMap((topic) => {
+    if (topic === "provinces") return provinceEntries();
     const file = `qa/${topic}.yaml`;
     const { entries, ...shared } = validate(
       qaFileSchema,

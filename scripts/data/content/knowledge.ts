@@ -28,7 +28,7 @@ CREATE TABLE qa_entries (
   article_id TEXT,
   province_code TEXT
 );
-CREATE TABLE qa_homophones (sound TEXT PRIMARY KEY, characters TEXT NOT NULL) WITHOUT ROWID;`;
+CREATE TABLE qa_homophones (characters TEXT PRIMARY KEY) WITHOUT ROWID;`;
 
 /** Creates and fills the article and Q&A tables. The same content always gives the same rows. */
 export function writeKnowledge(sqlite: Sqlite.Database): void {
@@ -42,9 +42,7 @@ export function writeKnowledge(sqlite: Sqlite.Database): void {
      VALUES (@id, @position, @topic, @question, @variants, @keywords, @answer, @basis, @updatedAt,
        @common, @articleId, @provinceCode)`,
   );
-  const addHomophones = sqlite.prepare(
-    "INSERT INTO qa_homophones VALUES (@sound, @characters)",
-  );
+  const addHomophones = sqlite.prepare("INSERT INTO qa_homophones VALUES (?)");
 
   sqlite.transaction(() => {
     readArticles().forEach((article, position) =>
@@ -59,6 +57,6 @@ export function writeKnowledge(sqlite: Sqlite.Database): void {
         common: Number(entry.common),
       }),
     );
-    homophones().forEach((row) => addHomophones.run(row));
+    homophones().forEach((characters) => addHomophones.run(characters));
   })();
 }
