@@ -1,0 +1,20 @@
+import type { PastLine } from "./report";
+
+export const isRanked = (line: PastLine): line is PastLine & { rank: number } =>
+  line.counted && line.rank !== null;
+
+export const newestCounted = (
+  lines: readonly PastLine[],
+): PastLine | undefined => lines.find((line) => line.counted);
+
+/** The mean rank of the counted years. A year with no rank is left out, never taken as zero. */
+export function referenceRank(lines: readonly PastLine[]): number | null {
+  let sum = 0;
+  let years = 0;
+  for (const line of lines) {
+    if (!isRanked(line)) continue;
+    sum += line.rank;
+    years += 1;
+  }
+  return years === 0 ? null : sum / years;
+}
