@@ -1,6 +1,7 @@
 import {
   keepPreviousData,
   type QueryKey,
+  skipToken,
   useMutation,
   useQuery,
   useQueryClient,
@@ -26,20 +27,23 @@ interface LocalQueryOptions {
   keepPrevious?: boolean;
 }
 
-/** Reads from the device database. A result stays fresh until a write invalidates its key. */
+/** Reads from the device database, or waits while `read` is null. A result stays fresh until a write invalidates its key. */
 export function useLocalQuery<Result>(
   queryKey: QueryKey,
-  read: (db: Database) => Promise<Result>,
+  read: ((db: Database) => Promise<Result>) | null,
   { enabled, keepPrevious }: LocalQueryOptions = {},
 ) {
   const db = useDatabase();
   return useQuery({
     queryKey,
-    queryFn: () =>
-      read(db).catch((error: unknown) => {
-        logFault("database", error);
-        throw error;
-      }),
+    queryFn:
+      read === null
+        ? skipToken
+        : () =>
+            read(db).catch((error: unknown) => {
+              logFault("database", error);
+              throw error;
+            }),
     enabled,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     staleTime: Infinity,

@@ -1,0 +1,1 @@
+export { FlowScreen as default } from "@/components/flow/flow-screen";
