@@ -9,17 +9,19 @@ import {
   gradeEssay,
   streamEventSchema,
 } from "@/api/contract/ai";
-import type { Endpoint, InputOf } from "@/api/contract/endpoint";
+import type { InputOf } from "@/api/contract/endpoint";
 import { RemoteError } from "@/api/remote-error";
 import { applyEvent, NO_ANSWER } from "@/lib/ai/answer";
 import { redactChat, redactEssay } from "@/lib/ai/redact";
 
 import type { Http } from "./http";
 
+type Streamed = typeof askAi | typeof getInsight;
+
 export function createAiApi(http: Http): AiApi {
-  async function streamAnswer<E extends Endpoint>(
-    endpoint: E,
-    input: InputOf<E>,
+  async function streamAnswer(
+    endpoint: Streamed,
+    input: InputOf<Streamed>,
     { pass, signal, onEvent }: AiStreamOptions,
   ) {
     let answer = NO_ANSWER;

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { LEVELS } from "@/lib/admission/college";
 import { profileSchema } from "@/lib/admission/profile";
 import { BAND_CAP, BANDS } from "@/lib/admission/report/bands";
 import { type AiAnswer, type AiEvent, STEPS } from "@/lib/ai/answer";
@@ -23,10 +24,11 @@ const question = z.string().trim().min(1).max(MAX_QUESTION_LENGTH);
 
 /** Only which colleges are listed: the server takes every figure from its own data. */
 const reportItems = z
-  .array(
-    z.object({ collegeId: z.string().max(64), band: z.enum(BANDS).nullable() }),
-  )
+  .array(z.object({ collegeId: z.string().max(64) }))
   .max(BANDS.length * BAND_CAP);
+
+/** Left out, it is the level of the profile's first report. */
+const level = z.enum(LEVELS).optional();
 
 const askRequestSchema = z.object({
   question,
@@ -39,11 +41,13 @@ const askRequestSchema = z.object({
   profile: profileSchema.optional(),
   /** The items of the profile's report, when the chat was opened from it. */
   items: reportItems.optional(),
+  level,
 });
 
 const insightRequestSchema = z.object({
   profile: profileSchema,
   items: reportItems.min(1),
+  level,
 });
 
 const essayRequestSchema = z.object({

@@ -13,8 +13,7 @@ interface AiFailureProps {
 
 export function AiFailure({ error, onRetry }: AiFailureProps) {
   const { t } = useTranslation();
-  const code = error instanceof RemoteError ? error.code : error;
-  const cause = code === "passRequired" ? "purchaseRefused" : code;
+  const cause = error instanceof RemoteError ? error.code : error;
   if (cause !== "budgetSpent" && cause !== "purchaseRefused")
     return <NeedsNetwork inline onRetry={onRetry} />;
   return (

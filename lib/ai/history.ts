@@ -7,14 +7,15 @@ export const MAX_HISTORY_ANSWER_LENGTH = 800;
 
 /** The AI's side of a chat turn, as it is stored. A turn that was never offered to the AI has none. */
 export interface AiReply extends AiAnswer {
-  outcome: "done" | "stopped" | "needsNetwork" | "budgetSpent";
+  outcome:
+    "done" | "stopped" | "needsNetwork" | "budgetSpent" | "purchaseRefused";
   /** Whether the question is known to have reached the server. */
   wasSent: boolean;
 }
 
 /** The device answers these alone: despair needs the helpline, not a model, and the rest are not our job. */
 export function staysOnDevice(intent: Intent): boolean {
-  return intent === "crisis" || intent === "offTopic" || intent === "smallTalk";
+  return ["crisis", "distress", "offTopic", "smallTalk"].includes(intent);
 }
 
 /** The earlier turns that a request may carry: only those that the AI has already been sent. */
