@@ -1,8 +1,9 @@
 import type { Database, Sql } from "../database";
 import { decideTables } from "./migrations/001-decide";
+import { checklistTables } from "./migrations/002-checklist";
 
 /** Append only: a database's `user_version` is the number of these that it has had. */
-const MIGRATIONS: readonly string[] = [decideTables];
+const MIGRATIONS: readonly string[] = [decideTables, checklistTables];
 
 /** Tables that hold what the user stored. Every other table is reference data. */
 export const USER_TABLE_GLOB = "user_*";
