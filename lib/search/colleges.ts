@@ -74,13 +74,13 @@ export function byProminence<Item extends College>(
 }
 
 /** The province, region or city that a name starts with, or "". */
-function placeOf({ key, item }: Entry<College>): string {
+function leadingPlace({ key, item }: Entry<College>): string {
   const city = item.city.replace(/市$/, "");
   return key.startsWith(city) ? city : (WIDE_PLACE.exec(key)?.[0] ?? "");
 }
 
 function wordsOf(entry: Entry<College>): string[] {
-  const place = placeOf(entry);
+  const place = leadingPlace(entry);
   return [place, ...(entry.key.slice(place.length).match(WORD) ?? [])].filter(
     Boolean,
   );
@@ -88,7 +88,7 @@ function wordsOf(entry: Entry<College>): string[] {
 
 /** 南京理工 and 南京理工大. Only a name that starts with a place is contracted, as 应急管理 alone is a major. */
 function contractionsOf(entry: Entry<College>): string[] {
-  const place = placeOf(entry);
+  const place = leadingPlace(entry);
   if (place === "") return [];
   const rest = entry.key.slice(place.length);
   const field =

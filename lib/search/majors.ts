@@ -1,3 +1,5 @@
+import sortBy from "lodash/sortBy";
+
 import { addNames, type Dictionary, pairShortNames } from "./dictionary";
 import { nameKey } from "./name-key";
 import { createNameSearch, type NameSearch } from "./name-search";
@@ -10,6 +12,7 @@ export interface SearchableMajor extends Spoken {
   name: string;
   /** Such as 计算机类. */
   category: string;
+  discipline: string;
 }
 
 const ACRONYMS = {
@@ -27,23 +30,36 @@ const ACRONYMS = {
 const WORD =
   /计算机|自动化|大数据|互联网|物联网|飞行器|高分子|新能源|新媒体|微电子|汉语言|及其|[与及]|..?/g;
 
-/** The search of the major catalogue. A code or a category lists the majors under it. */
+/** No major is named 师范, but it is what people type for these. */
+const TEACHING = /教育学?$/;
+
+/** The search of the major catalogue. A code, category or discipline lists the majors under it. */
 export function createMajorSearch<Item extends SearchableMajor>(
   majors: readonly Item[],
 ): NameSearch<Item> {
-  const entries = majors.map((item) => ({
-    item,
-    key: nameKey(item.name),
-    formerKeys: [],
-    labels: [item.category, item.code.toLowerCase()],
-  }));
-
-  const names: Dictionary<Item> = new Map();
-  addNames(
-    names,
-    entries.map(({ key, item }) => [key, item]),
+  // A T in the code marks a special major, which far fewer colleges teach.
+  const entries = sortBy(majors, ({ code }) => code.includes("T")).map(
+    (item) => ({
+      item,
+      key: nameKey(item.name),
+      formerKeys: [],
+      labels: [
+        item.category,
+        item.discipline,
+        item.code.toLowerCase(),
+        ...(TEACHING.test(item.name) ? ["师范"] : []),
+      ],
+    }),
   );
-  addNames(names, pairShortNames(names, SHORT_NAMES, SHARED_SHORT_NAMES));
+
+  const fullNames = entries.map(({ key, item }) => [key, item] as const);
+  const byFullName = new Map(fullNames.map(([key, item]) => [key, [item]]));
+  const names: Dictionary<Item> = new Map();
+  // Short names go first: 汉语言 is a major of its own, yet nearly everyone who types it means 汉语言文学.
+  addNames(names, [
+    ...pairShortNames(byFullName, SHORT_NAMES, SHARED_SHORT_NAMES),
+    ...fullNames,
+  ]);
 
   const acronyms: Dictionary<Item> = new Map();
   addNames(acronyms, pairShortNames(names, ACRONYMS));

@@ -6,12 +6,14 @@ import { line } from "./ops/line";
 import { majors } from "./ops/majors";
 import { rank } from "./ops/rank";
 import { report } from "./ops/report";
+import { search } from "./ops/search";
 
 const OPS = {
   rank,
   line,
   majors,
   report,
+  search,
 };
 
 const LONGEST_REQUEST = 20_000;
