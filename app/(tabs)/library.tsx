@@ -1,3 +1,1 @@
-export default function Tab() {
-  return null;
-}
+export { LibraryScreen as default } from "@/components/library/library-screen";

@@ -1,0 +1,136 @@
+import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import xor from "lodash/xor";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { Chip, ChipGroup } from "@/components/ui/chip";
+import { ProvinceGrid } from "@/components/ui/province-picker";
+import { Sheet } from "@/components/ui/sheet";
+import { Text } from "@/components/ui/text";
+import {
+  COLLEGE_TYPES,
+  ELITE_TAGS,
+  LEVELS,
+  OWNERSHIPS,
+} from "@/lib/admission/college";
+import { provinceOf } from "@/lib/admission/provinces";
+import {
+  type CollegeFilter,
+  countChosen,
+  type Facet,
+  NO_FILTER,
+} from "@/lib/library/college-filter";
+
+interface CollegeFiltersProps {
+  filter: CollegeFilter;
+  onChange: (filter: CollegeFilter) => void;
+  /** How many colleges are listed with this filter. */
+  count: number;
+}
+
+/** A line of chips for the tags and whatever else is chosen, and the sheet that holds every facet. */
+export function CollegeFilters({
+  filter,
+  onChange,
+  count,
+}: CollegeFiltersProps) {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const chosen = countChosen(filter);
+
+  const toggle = (facet: Facet, value: string) =>
+    onChange({ ...filter, [facet]: xor(filter[facet], [value]) });
+
+  const chip = (facet: Facet, value: string, label: string) => (
+    <Chip
+      key={value}
+      label={label}
+      selected={filter[facet].some((each) => each === value)}
+      onPress={() => toggle(facet, value)}
+    />
+  );
+  const chipsOf = (values: CollegeFilter) => ({
+    tags: values.tags.map((tag) => chip("tags", tag, t(`terms.tag.${tag}`))),
+    provinces: values.provinces.map((code) =>
+      chip("provinces", code, provinceOf(code).name),
+    ),
+    types: values.types.map((type) =>
+      chip("types", type, t(`terms.type.${type}`)),
+    ),
+    ownerships: values.ownerships.map((ownership) =>
+      chip("ownerships", ownership, t(`terms.ownership.${ownership}`)),
+    ),
+    levels: values.levels.map((level) =>
+      chip("levels", level, t(`terms.level.${level}`)),
+    ),
+  });
+  const every = chipsOf({
+    tags: ELITE_TAGS,
+    provinces: [],
+    types: COLLEGE_TYPES,
+    ownerships: OWNERSHIPS,
+    levels: LEVELS,
+  });
+  const active = chipsOf(filter);
+
+  return (
+    <>
+      <ChipGroup scroll>
+        <Chip
+          role="button"
+          icon="options-outline"
+          label={t("library.filter.title")}
+          detail={chosen > 0 ? String(chosen) : undefined}
+          onPress={() => setOpen(true)}
+        />
+        {active.provinces}
+        {active.types}
+        {active.ownerships}
+        {active.levels}
+        {every.tags}
+      </ChipGroup>
+      <Sheet
+        tall
+        open={open}
+        onClose={() => setOpen(false)}
+        title={t("library.filter.title")}
+        footer={
+          <>
+            <Button
+              variant="secondary"
+              label={t("library.filter.reset")}
+              onPress={() => onChange(NO_FILTER)}
+              className="flex-1"
+            />
+            <Button
+              label={t("library.filter.show", { total: count })}
+              onPress={() => setOpen(false)}
+              className="flex-[2]"
+            />
+          </>
+        }
+      >
+        <BottomSheetScrollView>
+          <View className="gap-3 overflow-hidden pb-1">
+            <ChipGroup title={t("library.fact.tags")}>{every.tags}</ChipGroup>
+            <ChipGroup title={t("library.filter.levelAndOwnership")}>
+              {every.levels}
+              {every.ownerships}
+            </ChipGroup>
+            <ChipGroup title={t("library.fact.type")}>{every.types}</ChipGroup>
+            <Text variant="detail" color="muted">
+              {t("library.filter.place")}
+            </Text>
+            <ProvinceGrid
+              multiple
+              selected={filter.provinces}
+              onPress={(code) => toggle("provinces", code)}
+            />
+          </View>
+        </BottomSheetScrollView>
+      </Sheet>
+    </>
+  );
+}
