@@ -12,7 +12,9 @@ import {
   type Subject,
   type SubjectRequirement,
 } from "../subjects";
+import oddsModel from "./odds-model.json";
 import { prepareOptions, type Option } from "./options";
+import { outlookOf, termReader, type Terms } from "./outlook";
 import { isRanked } from "./past-lines";
 import type { PastLine } from "./report";
 
@@ -55,7 +57,12 @@ export interface Admissions extends AdmissionFacts {
   titlesIn(field: string): MajorTitle[];
 }
 
-export function createAdmissions(facts: AdmissionFacts): Admissions {
+/** The back-test passes `weights` that were fitted without this province. */
+export function createAdmissions(
+  facts: AdmissionFacts,
+  weights: Terms = oddsModel[facts.level],
+): Admissions {
+  const termsOf = termReader(facts.scale, facts.level);
   const fieldTest =
     facts.level === "vocational" ? vocationalFieldTest : undergraduateFieldTest;
   const ranked = facts.offers.filter(({ lines }) =>
@@ -64,8 +71,11 @@ export function createAdmissions(facts: AdmissionFacts): Admissions {
   return {
     ...facts,
     hasRanks: ranked.length > facts.offers.length / 2,
-    optionsFor: memoize(prepareOptions(facts.offers), (allOf) =>
-      packRequirement({ allOf, anyOf: [] }),
+    optionsFor: memoize(
+      prepareOptions(facts.offers, (history) =>
+        outlookOf(termsOf(history), weights),
+      ),
+      (allOf) => packRequirement({ allOf, anyOf: [] }),
     ),
     titlesIn: memoize((field: string) => facts.titles.filter(fieldTest(field))),
   };

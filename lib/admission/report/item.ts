@@ -5,22 +5,11 @@ import { BANDS, isRiskier, type Band } from "./bands";
 import type { Candidate } from "./candidate";
 import { oddsOf } from "./odds";
 import type { Option } from "./options";
-import { newestCounted } from "./past-lines";
+import { bySelectivity } from "./past-lines";
 import { bandOf, majorsWithinReach, ratioOf } from "./placing";
 import { reasonsFor } from "./reasons";
-import type { PastLine, ReportItem, ReportMajor } from "./report";
+import type { ReportItem, ReportMajor } from "./report";
 import { matchScoreOf } from "./wishes";
-
-type Lined = { refRank: number | null; lines: PastLine[] };
-
-function highestFirst(a: Lined, b: Lined): number {
-  const byRank =
-    a.refRank !== null && b.refRank !== null ? a.refRank - b.refRank : 0;
-  return (
-    byRank ||
-    (newestCounted(b.lines)?.score ?? 0) - (newestCounted(a.lines)?.score ?? 0)
-  );
-}
 
 export function toReportMajor(
   candidate: Candidate,
@@ -48,13 +37,12 @@ function orderMajors(
 ): ReportMajor[] {
   const isStretch = ({ band }: ReportMajor) =>
     band !== null && collegeBand !== null && isRiskier(band, collegeBand);
-  majors.sort(
-    (a, b) =>
-      Number(b.wanted) - Number(a.wanted) ||
-      Number(isStretch(a)) - Number(isStretch(b)) ||
-      (isStretch(a) ? highestFirst(b, a) : highestFirst(a, b)),
+  const likely = majors.filter((major) => !isStretch(major));
+  const ordered = likely.concat(majors.filter(isStretch).reverse());
+  return uniqBy(
+    ordered.filter((major) => major.wanted).concat(ordered),
+    (major) => major.name,
   );
-  return uniqBy(majors, (major) => major.name);
 }
 
 export function toItem(candidate: Candidate, option: Option): ReportItem {
@@ -96,6 +84,6 @@ export function sortItems(items: ReportItem[]): ReportItem[] {
     band ? BANDS.indexOf(band) : BANDS.length;
   return [...items].sort(
     (a, b) =>
-      place(a) - place(b) || b.matchScore - a.matchScore || highestFirst(a, b),
+      place(a) - place(b) || b.matchScore - a.matchScore || bySelectivity(a, b),
   );
 }

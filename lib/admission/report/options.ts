@@ -1,20 +1,27 @@
 import type { College } from "../college";
 import { meets, type Subject, type SubjectRequirement } from "../subjects";
 import type { Offer, OfferedMajor } from "./admissions";
-import { isRanked, newestCounted, referenceRank } from "./past-lines";
+import type { History, Outlook } from "./outlook";
+import {
+  bySelectivity,
+  isRanked,
+  newestCounted,
+  referenceRank,
+} from "./past-lines";
 import type { PastLine } from "./report";
 
 /** A college as it stands for one combination of subjects. */
 export interface Option {
   college: College;
-  /** Open and closed ones alike. */
+  /** Open and closed ones alike, most selective first. */
   majors: OfferedMajor[];
   /** The lines to band on, newest first. */
   lines: PastLine[];
   newest: PastLine;
   refRank: number | null;
-  /** The counted ranks, newest first. */
-  ranks: number[];
+  /** Null when there is no rank to reason from. */
+  history: History | null;
+  outlook: Outlook | null;
   /** The lowest open major, when it stands in for a line that closed majors set. */
   standIn: OfferedMajor | null;
 }
@@ -50,27 +57,47 @@ function lineSetters(majors: OfferedMajor[]): OfferedMajor[] {
   return usual.length > 0 ? usual : majors;
 }
 
+type Forecast = (history: History) => Outlook;
+
 function toOption(
-  { college, majors }: Offer,
-  lines: PastLine[],
+  { college, majors, lines }: Offer,
+  setters: OfferedMajor[],
+  forecast: Forecast,
   standIn: OfferedMajor | null,
 ): Option | null {
   const newest = newestCounted(lines);
   if (!newest) return null;
-  const ranks = lines.filter(isRanked).map((line) => line.rank);
+  const refRank = referenceRank(lines);
+  const history =
+    refRank === null
+      ? null
+      : {
+          college,
+          refRank,
+          ranks: lines.filter(isRanked).map((line) => line.rank),
+          majorRanks: setters
+            .map((major) => major.refRank)
+            .filter((rank) => rank !== null),
+          lowestMajorRank: lowestIn(newest.year, setters)?.line.rank ?? null,
+        };
   return {
     college,
     majors,
     lines,
     newest,
-    refRank: referenceRank(lines),
-    ranks,
+    refRank,
+    history,
+    outlook: history && forecast(history),
     standIn,
   };
 }
 
 /** In each year that closed majors set the line, the lowest open major's line takes its place. */
-function narrow(option: Option, isOpen: OpenTest): Option | null {
+function narrow(
+  option: Option,
+  isOpen: OpenTest,
+  forecast: Forecast,
+): Option | null {
   if (option.majors.every(isOpen)) return option;
   const open = lineSetters(option.majors.filter(isOpen));
   if (open.length === 0) return null;
@@ -80,37 +107,49 @@ function narrow(option: Option, isOpen: OpenTest): Option | null {
   const lines = option.lines.map((line) => {
     if (!line.counted) return line;
     const lowestOpen = lowestIn(line.year, open);
+    if (lowestOpen && lowestOpen.line.score <= line.score) return line;
+
     const lowest = lowestIn(line.year, all);
     // With no open major on record that year, nothing shows that the line was this candidate's to meet.
     if (!lowestOpen)
       return lowest || standIn ? { ...line, counted: false } : line;
-    if (lowestOpen.line.score <= Math.max(line.score, lowest?.line.score ?? 0))
-      return line;
+    if (lowest && lowestOpen.line.score <= lowest.line.score) return line;
     standIn ??= lowestOpen.major;
     return lowestOpen.line;
   });
-  return toOption(option, lines, standIn);
-}
-
-/** Lines in a table's top row may share one bound for a rank, so scores break ties. */
-export function bySelectivity(a: Option, b: Option): number {
-  return (
-    (a.refRank ?? Number.MAX_VALUE) - (b.refRank ?? Number.MAX_VALUE) ||
-    b.newest.score - a.newest.score
-  );
+  const isSame = lines.every((line, index) => line === option.lines[index]);
+  return isSame
+    ? option
+    : toOption(
+        { college: option.college, majors: option.majors, lines },
+        open,
+        forecast,
+        standIn,
+      );
 }
 
 export function prepareOptions(
   offers: readonly Offer[],
+  forecast: Forecast,
 ): (subjects: readonly Subject[]) => Option[] {
   const unrestricted = offers
-    .flatMap((offer) => toOption(offer, offer.lines, null) ?? [])
+    .map(({ college, lines, majors: unsorted }) => {
+      const majors = [...unsorted].sort(bySelectivity);
+      return toOption(
+        { college, majors, lines },
+        lineSetters(majors),
+        forecast,
+        null,
+      );
+    })
+    .filter((option) => option !== null)
     .sort(bySelectivity);
+
   return (subjects) => {
     if (subjects.length === 0) return unrestricted;
     const isOpen = openTo(subjects);
     return unrestricted
-      .map((option) => narrow(option, isOpen))
+      .map((option) => narrow(option, isOpen, forecast))
       .filter((option) => option !== null)
       .sort(bySelectivity);
   };

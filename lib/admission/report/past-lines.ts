@@ -18,3 +18,19 @@ export function referenceRank(lines: readonly PastLine[]): number | null {
   }
   return years === 0 ? null : sum / years;
 }
+
+/** A college or a major. */
+export interface Lined {
+  refRank: number | null;
+  lines: PastLine[];
+}
+
+/** Hardest first. Scores order the lines that have no rank, or that share one bound for it. */
+export function bySelectivity(a: Lined, b: Lined): number {
+  const byRank =
+    (a.refRank ?? Number.MAX_VALUE) - (b.refRank ?? Number.MAX_VALUE);
+  return (
+    byRank ||
+    (newestCounted(b.lines)?.score ?? 0) - (newestCounted(a.lines)?.score ?? 0)
+  );
+}

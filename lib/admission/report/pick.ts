@@ -2,25 +2,156 @@ import { BAND_CAP, type Band } from "./bands";
 import type { Candidate } from "./candidate";
 import { oddsOf } from "./odds";
 import type { Option } from "./options";
-import { ratioOf } from "./placing";
+import { isWithinReach, ratioOf } from "./placing";
 import { matchOf } from "./prospects";
 
+/** A stretch of a band's ratios, from `from` up to the rung before it, and how many of the ten it gets. */
+interface Rung {
+  from: number;
+  places: number;
+}
+
+// prettier-ignore
+const LADDERS: Record<Band, Rung[]> = {
+  reach: [{ from: 1.18, places: 3 }, { from: 1.11, places: 3 }, { from: 0, places: 4 }],
+  match: [{ from: 0.98, places: 3 }, { from: 0.91, places: 3 }, { from: 0, places: 4 }],
+  safe: [{ from: 0.74, places: 2 }, { from: 0.68, places: 4 }, { from: 0.6, places: 2 }, { from: 0, places: 2 }],
+};
+
+/** A firm safe college is at `worstRatio` or less in every year. Under `lowestRatio`, points are thrown away. */
+const FIRM = { worstRatio: 0.8, lowestRatio: 0.5, odds: 0.9 };
+
+/** How many of the safe ten may come from off the ladder for matching the priorities better. */
+const GUESTS = 3;
+
+interface Contender {
+  option: Option;
+  ratio: number;
+  odds: number;
+  match: number;
+  merit: number;
+}
+
+/** What a counsellor would prefer among colleges with like lines and equal matches. */
+function appealOf(
+  candidate: Candidate,
+  { college, majors, newest, history }: Option,
+): number {
+  const hasMajor =
+    majors.findLast(
+      (major) => isWithinReach(candidate, major) && candidate.isOpen(major),
+    ) !== undefined;
+  return (
+    college.tags.length +
+    Number(college.ownership === "public") +
+    Number(college.provinceCode === candidate.profile.provinceCode) / 2 +
+    Math.min(history?.majorRanks.length ?? 0, 10) / 10 -
+    3 *
+      Number(
+        !hasMajor ||
+          newest.year !== candidate.standing.year ||
+          college.name.includes("女子"),
+      )
+  );
+}
+
+/** How many points of appeal the whole range of odds is worth. A safe college is there to hold. */
+const ODDS_WORTH: Record<Band, number> = { reach: 0, match: 4, safe: 150 };
+
+function toContender(
+  candidate: Candidate,
+  band: Band,
+  option: Option,
+): Contender {
+  const odds = oddsOf(candidate, option);
+  return {
+    option,
+    ratio: ratioOf(candidate, option) ?? Infinity,
+    odds,
+    match: matchOf(candidate, option),
+    merit: appealOf(candidate, option) + ODDS_WORTH[band] * odds,
+  };
+}
+
+const bestFirst = (a: Contender, b: Contender) =>
+  b.match - a.match || b.merit - a.merit;
+
+/** Better matches always come first. Among equal ones, the places are spread over the rungs. */
+function climb(contenders: Contender[], rungs: Rung[]): Contender[] {
+  const picked: Contender[] = [];
+  const rungOf = ({ ratio }: Contender) =>
+    rungs.find((rung) => ratio >= rung.from);
+  const taken = new Map<Rung | undefined, number>();
+  const take = (contender: Contender) => {
+    if (picked.length === BAND_CAP) return;
+    picked.push(contender);
+    taken.set(rungOf(contender), (taken.get(rungOf(contender)) ?? 0) + 1);
+  };
+
+  let passedOver: Contender[] = [];
+  contenders.sort(bestFirst).some((contender, index) => {
+    const rung = rungOf(contender);
+    if ((taken.get(rung) ?? 0) < (rung?.places ?? 0)) take(contender);
+    else passedOver.push(contender);
+
+    if (contenders[index + 1]?.match !== contender.match) {
+      passedOver.forEach(take);
+      passedOver = [];
+    }
+    return picked.length === BAND_CAP;
+  });
+  return picked;
+}
+
+function pickSafe(candidate: Candidate, options: Option[]): Contender[] {
+  const rank = candidate.rank ?? 0;
+  const contend = (option: Option) => toContender(candidate, "safe", option);
+  const near = options
+    .filter(({ refRank }) => rank >= FIRM.lowestRatio * (refRank ?? 0))
+    .map(contend);
+  const far = options.slice(near.length);
+  const isFirm = ({ option, odds }: Contender) =>
+    odds >= FIRM.odds &&
+    option.history?.ranks.every((line) => rank <= FIRM.worstRatio * line);
+
+  // Top scorers, and those near the control line, have few colleges on the ladder: the nearest fill it.
+  const picked = [
+    ...climb(near.filter(isFirm), LADDERS.safe),
+    ...near
+      .filter((contender) => !isFirm(contender))
+      .sort((a, b) => b.merit - a.merit),
+    ...far.slice(0, BAND_CAP).map(contend),
+  ].slice(0, BAND_CAP);
+
+  const poorest = Math.min(...picked.map(({ match }) => match));
+  if (candidate.wishes.length === 0 || poorest === 1) return picked;
+  const guests = [...near, ...far.slice(0, 5 * BAND_CAP).map(contend)]
+    .filter(
+      ({ option, match, odds }) =>
+        match > poorest &&
+        odds >= FIRM.odds &&
+        !picked.some((pick) => pick.option === option),
+    )
+    .sort((a, b) => b.match - a.match)
+    .slice(0, GUESTS);
+  return [...picked, ...guests].sort(bestFirst).slice(0, BAND_CAP);
+}
+
+/** Chooses a band's ten from all of its colleges, which come most selective first. See docs/method.md. */
 export function pickBand(
   candidate: Candidate,
   band: Band,
   options: Option[],
 ): Option[] {
-  const ladder = options.filter(
-    (option) => band !== "safe" || (ratioOf(candidate, option) ?? 0) >= 0.6,
-  );
-  return (ladder.length < BAND_CAP ? options.slice(0, BAND_CAP) : ladder)
-    .map((option) => ({
-      option,
-      merit: matchOf(candidate, option) * 10 + oddsOf(candidate, option),
-    }))
-    .sort((a, b) => b.merit - a.merit)
-    .slice(0, BAND_CAP)
-    .map(({ option }) => option);
+  if (options.length <= BAND_CAP) return options;
+  const picked =
+    band === "safe"
+      ? pickSafe(candidate, options)
+      : climb(
+          options.map((option) => toContender(candidate, band, option)),
+          LADDERS[band],
+        );
+  return picked.map(({ option }) => option);
 }
 
 const BY_SCORE = { cap: 3 * BAND_CAP, nearest: 100 };

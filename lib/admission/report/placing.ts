@@ -2,17 +2,11 @@ import type { OfferedMajor } from "./admissions";
 import { BAND_EDGES, bandOfRatio, type Band } from "./bands";
 import type { Candidate } from "./candidate";
 import type { Option } from "./options";
-import { newestCounted } from "./past-lines";
+import { newestCounted, type Lined } from "./past-lines";
 import type { PastLine, Placing } from "./report";
 
-/** A college or a major. */
-interface Target {
-  refRank: number | null;
-  lines: PastLine[];
-}
-
 /** Without ranks, a line this far above the score is still worth listing. */
-export const REACH_POINTS = 10;
+const REACH_POINTS = 10;
 
 /** A line published as "580 or above" is taken to be a little higher, and is no risk only to ranks far inside it. */
 const CEILING = { extraPoints: 5, clearRatio: 0.25 };
@@ -20,7 +14,7 @@ const CEILING = { extraPoints: 5, clearRatio: 0.25 };
 /** True where a ratio would mislead, because the candidate's rank or the line's is known only as "within the top N". */
 function comparesScores(
   { standing }: Candidate,
-  { lines }: Target,
+  { lines }: Lined,
   rank: number,
   ratio: number,
 ): boolean {
@@ -45,7 +39,7 @@ export function pointsAbove(candidate: Candidate, line: PastLine): number {
   );
 }
 
-export function bandOf(candidate: Candidate, target: Target): Band | null {
+export function bandOf(candidate: Candidate, target: Lined): Band | null {
   const { rank } = candidate;
   if (rank === null || target.refRank === null) return null;
   const ratio = rank / target.refRank;
@@ -57,21 +51,18 @@ export function bandOf(candidate: Candidate, target: Target): Band | null {
   return newest && pointsAbove(candidate, newest) >= 0 ? "match" : "reach";
 }
 
-export function ratioOf(
-  candidate: Candidate,
-  target: Target,
-): Placing["ratio"] {
+export function ratioOf(candidate: Candidate, target: Lined): Placing["ratio"] {
   const { rank } = candidate;
   if (rank === null || target.refRank === null) return null;
   const ratio = rank / target.refRank;
   return comparesScores(candidate, target, rank, ratio) ? null : ratio;
 }
 
-export function hasRanks(candidate: Candidate, target: Target): boolean {
+export function hasRanks(candidate: Candidate, target: Lined): boolean {
   return candidate.rank !== null && target.refRank !== null;
 }
 
-export function isWithinReach(candidate: Candidate, target: Target): boolean {
+export function isWithinReach(candidate: Candidate, target: Lined): boolean {
   if (hasRanks(candidate, target)) return bandOf(candidate, target) !== null;
   const newest = newestCounted(target.lines);
   return (

@@ -113,7 +113,7 @@ function placingReason(
 /** What the mean hides: a year that went the other way, a wide swing, or a margin of only a few points. */
 function historyReason(
   { rank }: Candidate,
-  { ranks, newest }: Option,
+  { newest }: Option,
   item: Facts,
 ): Reason | null {
   if (rank === null || item.ratio === null) return null;
@@ -125,6 +125,7 @@ function historyReason(
   if (missed && cleared)
     return { kind: "missedYear", year: missed.year, rank: missed.rank };
 
+  const ranks = years.map((line) => line.rank);
   const [best, worst] = [Math.min(...ranks), Math.max(...ranks)];
   if (worst / best > WIDE_SWING) return { kind: "swings", best, worst };
   const isThin =
@@ -152,8 +153,10 @@ function boundReason(
     : null;
 }
 
-function yearsReason({ lines, ranks, newest }: Option): Reason | null {
-  if ((ranks.length || lines.filter((line) => line.counted).length) > 1)
+function yearsReason({ lines, history, newest }: Option): Reason | null {
+  if (
+    (history?.ranks.length ?? lines.filter((line) => line.counted).length) > 1
+  )
     return null;
   const { year } = lines.find(isRanked) ?? newest;
   const other = lines.find((line) => line.track !== newest.track);
