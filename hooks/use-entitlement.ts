@@ -30,6 +30,8 @@ export function useBillingCall() {
       if (!billing) return null;
       const entitlement = await billing[call]();
       await cachedEntitlement.write(db, entitlement);
+      // A read that began before the write must not land after it.
+      await queries.cancelQueries({ queryKey: KEY });
       queries.setQueryData(KEY, entitlement);
       return entitlement;
     },

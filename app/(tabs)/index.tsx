@@ -1,3 +1,1 @@
-export default function Tab() {
-  return null;
-}
+export { DecideScreen as default } from "@/components/decide/decide-screen";

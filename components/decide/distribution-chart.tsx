@@ -112,7 +112,11 @@ export function DistributionChart({
 
   return (
     <View className="gap-1">
-      <View onLayout={onLayout} style={{ height: HEIGHT }} className="-mx-2">
+      <View
+        onLayout={onLayout}
+        style={{ height: HEIGHT }}
+        className="-mx-3 -mb-3"
+      >
         {width > 0 && (
           <BarChart
             accessibilityLabel={t("decide.distribution.label")}

@@ -52,6 +52,11 @@ export function PriorityCard({
   );
   const matching = priority && count(values);
 
+  const describeCount = (colleges?: number) =>
+    colleges === undefined
+      ? undefined
+      : t("flow.priorities.count", { colleges });
+
   function toggle(value: string) {
     const toggled = xor(values, [value]);
     // Cost is one ceiling; the others are any of several.
@@ -81,7 +86,7 @@ export function PriorityCard({
           <Chip
             key={value}
             label={describeChoice(t, kind, value)}
-            detail={count([value])?.toString()}
+            detail={describeCount(count([value]))}
             selected={values.includes(value)}
             onPress={() => toggle(value)}
           />

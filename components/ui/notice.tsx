@@ -15,7 +15,8 @@ const KINDS = {
 interface NoticeProps {
   kind?: keyof typeof KINDS;
   title?: string;
-  text: string;
+  /** One paragraph, or several. */
+  text: string | readonly string[];
   /** Actions under the text. */
   children?: ReactNode;
 }
@@ -36,9 +37,13 @@ export function Notice({ kind = "info", title, text, children }: NoticeProps) {
             {title}
           </Text>
         )}
-        <Text variant="detail" color={tone}>
-          {text}
-        </Text>
+        <View className="gap-1.5">
+          {[text].flat().map((paragraph) => (
+            <Text key={paragraph} variant="detail" color={tone}>
+              {paragraph}
+            </Text>
+          ))}
+        </View>
         {children}
       </View>
     </View>

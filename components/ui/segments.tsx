@@ -1,6 +1,7 @@
 import { View } from "react-native";
 
 import type { Tone } from "@/constants/theme";
+import { formatCount } from "@/lib/format";
 
 import { Text } from "./text";
 import { Touchable } from "./touchable";
@@ -52,7 +53,7 @@ export function Segments<Value extends string | number | boolean>({
               >
                 {option.count === undefined
                   ? option.label
-                  : `${option.label} ${option.count}`}
+                  : `${option.label} ${formatCount(option.count)}`}
               </Text>
             </View>
           </Touchable>

@@ -31,7 +31,7 @@ export function exportApp({ project, platform, flags = [], env = {} }) {
 
 export async function serveFolder(folder) {
   const server = createServer(
-    sirv(folder, { single: true, etag: true, dotfiles: true }),
+    sirv(folder, { single: true, dotfiles: true, maxAge: 3600 }),
   ).listen(0, "127.0.0.1");
   await once(server, "listening");
   return {

@@ -1,0 +1,63 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { haptics } from "@/hooks/haptics";
+import { type OpenReport, useSaveReport } from "@/hooks/use-reports";
+import { showToast } from "@/services/toast";
+
+import { QuotaSheet } from "./quota-sheet";
+
+export function ReportFooter({ record, saved }: OpenReport) {
+  const { t } = useTranslation();
+  const [overQuota, setOverQuota] = useState(false);
+  const saving = useSaveReport();
+  const empty = record.report.items.length === 0;
+
+  function save() {
+    saving.mutate(record, {
+      onSuccess(outcome) {
+        setOverQuota(outcome === "overQuota");
+        if (outcome === "overQuota") return;
+        haptics.success();
+        showToast("success", t("report.savedToast"));
+      },
+    });
+  }
+
+  return (
+    <View className="flex-row gap-3">
+      <Button
+        large
+        variant="tinted"
+        icon="sparkles"
+        label={t("report.insight.title")}
+        disabled={empty}
+        onPress={() =>
+          router.push({
+            pathname: "/report/insight",
+            params: { id: record.id },
+          })
+        }
+        className="flex-1"
+      />
+      <Button
+        large
+        variant={saved ? "secondary" : "primary"}
+        icon={saved ? "checkmark" : "bookmark"}
+        label={t(saved ? "report.saved" : "report.save")}
+        disabled={empty}
+        busy={saving.isPending}
+        onPress={saved ? () => showToast("info", t("report.savedToast")) : save}
+        className="flex-1"
+      />
+      <QuotaSheet
+        open={overQuota}
+        onClose={() => setOverQuota(false)}
+        onFreed={save}
+      />
+    </View>
+  );
+}
