@@ -9,6 +9,7 @@ import {
   createContext,
   type ReactNode,
   useEffect,
+  useEffectEvent,
   useRef,
   useState,
 } from "react";
@@ -85,15 +86,28 @@ function PresentedSheet({
 }: SheetProps & { onGone: () => void }) {
   const { t } = useTranslation();
   const modal = useRef<BottomSheetModal>(null);
+  const closedByCaller = useRef(false);
+  const [dismissed, setDismissed] = useState(false);
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
 
   useHardwareBack(open, onClose);
   useEffect(() => {
+    if (closedByCaller.current) return;
     Keyboard.dismiss();
+    closedByCaller.current = !open;
     if (open) modal.current?.present();
     else modal.current?.dismiss();
   }, [open]);
+
+  // The library keeps the first `onDismiss` that it is given, so the handlers are called from here.
+  const finish = useEffectEvent(() => {
+    if (!closedByCaller.current) onClose();
+    onGone();
+  });
+  useEffect(() => {
+    if (dismissed) finish();
+  }, [dismissed]);
 
   const content = (
     <View
@@ -124,7 +138,7 @@ function PresentedSheet({
   return (
     <BottomSheetModal
       ref={modal}
-      onDismiss={onGone}
+      onDismiss={() => setDismissed(true)}
       stackBehavior="push"
       snapPoints={tall ? TALL : undefined}
       enableDynamicSizing={!tall}
@@ -152,14 +166,16 @@ function PresentedSheet({
 
 /** A modal bottom sheet. It costs nothing until it opens. */
 export function Sheet(props: SheetProps) {
-  const [shown, setShown] = useState(props.open);
-  if (props.open && !shown) setShown(true);
-  if (!shown) return null;
-
-  function handleGone() {
-    if (props.open) props.onClose();
-    setShown(false);
-  }
-
-  return <PresentedSheet {...props} onGone={handleGone} />;
+  const [showing, setShowing] = useState({ count: 0, mounted: false });
+  // Each showing is a new sheet, so one that is reopened while it slides away comes back.
+  if (props.open && !showing.mounted)
+    setShowing({ count: showing.count + 1, mounted: true });
+  if (!showing.mounted) return null;
+  return (
+    <PresentedSheet
+      key={showing.count}
+      {...props}
+      onGone={() => setShowing({ ...showing, mounted: false })}
+    />
+  );
 }
