@@ -3,6 +3,8 @@ import path from "node:path";
 import omitBy from "lodash/omitBy";
 import { z } from "zod";
 
+import { aiSettings, modelSettings } from "./ai/settings";
+
 const list = z.string().transform((text) =>
   text
     .split(/[,，\n]/)
@@ -36,6 +38,8 @@ const serverSettings = storageSettings.extend({
   CORS_ORIGINS: list.default([]),
   REQUIRE_MOBILE: z.stringbool().default(true),
   BLOCKED_WORDS: list.default([]),
+  ...aiSettings,
+  SMS_PER_DAY: z.coerce.number().int().positive().default(5000),
 });
 
 const providerSettings = z.object({
@@ -43,6 +47,7 @@ const providerSettings = z.object({
   MAIL_FROM: z.email(),
   SMS_GATEWAY_URL: z.url({ protocol: /^https?$/ }),
   SMS_GATEWAY_TOKEN: z.string(),
+  ...modelSettings,
 });
 
 export type Settings = z.output<typeof serverSettings>;

@@ -22,7 +22,10 @@ export async function startServer(
   let app: FastifyInstance | undefined;
 
   async function stop() {
+    // A connection that was busy when closing began would otherwise be kept alive after its reply.
+    const timer = setInterval(() => app?.server.closeIdleConnections(), 100);
     await app?.close();
+    clearInterval(timer);
     await db.destroy();
   }
 

@@ -1,23 +1,32 @@
 import { connect } from "@/server/database/connect";
 import { sql } from "kysely";
+import { DatabaseError } from "pg";
+
+const NO_SUCH_DATABASE = "3D000";
+
+async function runOn(
+  url: URL,
+  statement: ReturnType<typeof sql>,
+): Promise<void> {
+  const db = connect(url.href);
+  await statement.execute(db).finally(() => db.destroy());
+}
 
 export async function createDatabaseIfMissing(
   databaseUrl: string,
 ): Promise<void> {
   const url = new URL(databaseUrl);
-  const name = decodeURIComponent(url.pathname.slice(1));
-  url.pathname = "/postgres";
-  const admin = connect(url.href);
   try {
-    const { rows } =
-      await sql`SELECT 1 FROM pg_database WHERE datname = ${name}`.execute(
-        admin,
-      );
-    if (rows.length === 0)
-      await sql`CREATE DATABASE ${sql.id(name)} TEMPLATE template0 ENCODING 'UTF8'`.execute(
-        admin,
-      );
-  } finally {
-    await admin.destroy();
+    await runOn(url, sql`SELECT 1`);
+  } catch (cause) {
+    if (!(cause instanceof DatabaseError))
+      throw new Error(`cannot connect to PostgreSQL at ${url.host}`, { cause });
+    if (cause.code !== NO_SUCH_DATABASE) throw cause;
+    const name = decodeURIComponent(url.pathname.slice(1));
+    url.pathname = "/postgres";
+    await runOn(
+      url,
+      sql`CREATE DATABASE ${sql.id(name)} TEMPLATE template0 ENCODING 'UTF8'`,
+    );
   }
 }

@@ -11,12 +11,6 @@ import { requireSignIn, signedIn, toAccount } from "./sessions";
 
 const UNIQUE_VIOLATION = "23505";
 
-/** A number cannot be swapped: a borrowed phone would be enough to take the account. */
-function expectNoMobile(account: accounts.Account): void {
-  if (account.hasMobile)
-    throw new Refusal("invalid", "This account already has a mobile number.");
-}
-
 export const accountRoutes: Routes = async (app, context) => {
   const { db, settings } = context;
   const codes = createCodes(context, "verifyMobile");
@@ -52,7 +46,12 @@ export const accountRoutes: Routes = async (app, context) => {
   app.route({
     ...accounts.sendMobileCode,
     async handler(request, reply) {
-      expectNoMobile(signedIn(request).account);
+      // A number cannot be swapped: a borrowed phone would be enough to take the account.
+      if (signedIn(request).account.hasMobile)
+        throw new Refusal(
+          "invalid",
+          "This account already has a mobile number.",
+        );
       await codes.send(request, { kind: "mobile", value: request.body.mobile });
       reply.status(204);
     },
@@ -63,7 +62,8 @@ export const accountRoutes: Routes = async (app, context) => {
     async handler(request) {
       const { account } = signedIn(request);
       const { mobile, code } = request.body;
-      expectNoMobile(account);
+      // A retry after a lost reply finds the work done.
+      if (account.hasMobile) return account;
       await codes.redeem(request, { kind: "mobile", value: mobile }, code);
       // Only the number's holder gets far enough to learn that it has an account.
       return update(account, { mobile }).catch((error: unknown) => {

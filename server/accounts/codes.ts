@@ -52,6 +52,12 @@ export function createCodes(
   const hash = (...parts: string[]) =>
     keyedHash(settings.SERVER_SECRET, "code", purpose, ...parts);
 
+  const smsBudget: Limit = {
+    name: "sms",
+    max: settings.SMS_PER_DAY,
+    windowSeconds: DAY,
+  };
+
   function deliver({ kind, value }: Address, code: string): Promise<void> {
     const text = `【择木】验证码 ${code}，用于${PURPOSES[purpose]}，${CODE_MINUTES} 分钟内有效。请勿告诉任何人。`;
     return kind === "email"
@@ -65,6 +71,8 @@ export function createCodes(
       await counters.enforce(SENDS_PER_CALLER, callerOf(request));
       await counters.enforce(RESEND_WAIT, address.value);
       await counters.enforce(SENDS_PER_ADDRESS, address.value);
+      if (address.kind === "mobile")
+        await counters.enforce(smsBudget, "everyone");
 
       const code = String(randomInt(10 ** CODE_LENGTH)).padStart(
         CODE_LENGTH,

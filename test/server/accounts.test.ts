@@ -184,6 +184,7 @@ describe("an account", () => {
     });
     expect(await outcomeOf(verify(other, mobile))).toBe("mobileTaken");
     expect(await outcomeOf(verify(member, newMobile()))).toBe("invalid");
+    await member.account.verifyMobile(newMobile(), "123456");
     expect((await signIn(server, mobile)).id).toBe(member.id);
   });
 

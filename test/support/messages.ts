@@ -1,9 +1,10 @@
 import { once } from "node:events";
-import { createServer } from "node:http";
 import { buffer, json } from "node:stream/consumers";
 
 import PostalMime from "postal-mime";
 import { SMTPServer } from "smtp-server";
+
+import { serveOnLoopback } from "./loopback";
 
 function createInbox() {
   const messages = [];
@@ -26,7 +27,8 @@ export async function startMailbox() {
     disableReverseLookup: true,
     async onData(stream, { envelope }, done) {
       const { subject, text } = await PostalMime.parse(await buffer(stream));
-      if (inbox.isRefusing) return done(new Error("Refused"));
+      if (inbox.isRefusing)
+        return done(new Error(`No mailbox ${envelope.rcptTo[0].address}`));
       inbox.messages.push(
         ...envelope.rcptTo.map(({ address }) => ({
           to: address,
@@ -48,17 +50,12 @@ export async function startMailbox() {
 export async function startSmsGateway() {
   const inbox = createInbox();
   const token = "gateway-token";
-  const server = createServer(async (request, response) => {
+  const server = await serveOnLoopback(async (request, response) => {
     const message = await json(request);
     const isAccepted =
       !inbox.isRefusing && request.headers.authorization === `Bearer ${token}`;
     if (isAccepted) inbox.messages.push(message);
     response.writeHead(isAccepted ? 202 : 403).end();
   });
-  await once(server.listen(0, "127.0.0.1"), "listening");
-  return Object.assign(inbox, {
-    url: `http://127.0.0.1:${server.address().port}`,
-    token,
-    stop: () => new Promise((resolve) => server.close(resolve)),
-  });
+  return Object.assign(inbox, server, { token });
 }
