@@ -10,8 +10,11 @@ entries:
       - 什么时候可以转专业
       - 哪些情况不能转专业
       - 文科能转理工科专业吗
+      - 入学以后好转专业吗
+      - 录到的专业不喜欢能换吗
+      - 转专业要成绩排前多少
     keywords: [转专业, 换专业]
-    article: changing-major
+    article: broad-admission
     answer: |
       可以申请，但**难易全看学校，没有保证**。
 
@@ -25,7 +28,7 @@ entries:
       - 专科能转到本科吗
       - 能转回老家的大学吗
     keywords: [转学]
-    article: changing-major
+    article: broad-admission
     answer: |
       只有**患病或确有特殊困难、特别需要**时才能申请，不能用来换一所更好的学校。
 
@@ -40,7 +43,7 @@ entries:
       - 二学位值得读吗
       - 微专业是什么
     keywords: [辅修, 双学位, 第二学士, 微专业]
-    article: changing-major
+    article: broad-admission
     basis: 教育部及各省截至 2026 年的通行规定，以当年文件为准
     answer: |
       **辅修**是在主修之外加修，在主学位证书上注明；**双学士学位**项目一般在高考时招生；**第二学士学位**是本科毕业后再全日制读两年。
@@ -103,7 +106,8 @@ entries:
       - 专升本可以换专业吗
       - 专插本专转本
       - 3+2专本贯通
-    keywords: [专升本, 专插本, 专转本, 专接本, 专本贯通]
+      - 专科以后还能升本吗
+    keywords: [专升本, 专插本, 专转本, 专接本, 专本贯通, 升本]
     article: vocational-routes
     basis: 教育部及各省截至 2026 年的通行规定，以当年文件为准
     answer: |

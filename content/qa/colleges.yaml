@@ -9,6 +9,7 @@ entries:
       - 211一共几所
       - 985一定是211吗
       - 现在还看985211吗
+      - 985和211哪个更好
     keywords: ["985", "211"]
     article: elite-labels
     basis: 教育部等第二轮“双一流”建设名单（2022 年）
@@ -42,7 +43,7 @@ entries:
       - 强双非和末流211怎么选
       - 普通本科有出路吗
     keywords: [双非, 四非]
-    article: industry-colleges
+    article: elite-labels
     basis: 填报经验与一般情况，不是政策规定
     answer: |
       “双非”是民间说法，指**既不是 985 也不是 211** 的学校，全国绝大多数本科都是。
@@ -58,7 +59,7 @@ entries:
       - 两财一贸
       - 五院四系是哪些学校
     keywords: [c9, 华五, 国防七子, 两电一邮, 五院四系, 两财一贸]
-    article: industry-colleges
+    article: elite-labels
     basis: 填报经验与一般情况，不是政策规定
     answer: |
       都是对一组学校的习惯叫法，不是录取批次：
@@ -141,6 +142,8 @@ entries:
       - 中外合作有什么坑
       - 中外合办的优缺点
       - 中外合作一年多少钱
+      - 中外合作学费贵不贵
+      - 英语不好能读中外合作吗
     keywords: [中外合作, 合作办学]
     article: joint-programmes
     basis: 《中外合作办学条例》（2019 年修订）及各校招生章程
@@ -219,6 +222,7 @@ entries:
       - 专科有学位证吗
       - 大专能考公务员吗
       - 专科毕业能考研吗
+      - 专科生有前途吗
     keywords: [专科, 高职, 高专]
     article: vocational-routes
     basis: 《职业教育法》（2022 年）、《高等教育法》（2018 年修正）
@@ -250,7 +254,6 @@ entries:
       - 王牌专业怎么查
       - 第五轮学科评估在哪里看
       - 国家级一流本科专业是什么
-      - 工程教育认证有用吗
       - 有博士点重要吗
     keywords: [学科评估, 王牌专业, 一流专业, 博士点]
     article: judge-a-college
@@ -268,7 +271,7 @@ entries:
       - 行业特色院校有哪些
       - 原电力部直属高校
     keywords: [部属, 省属, 省部共建, 行业院校]
-    article: industry-colleges
+    article: elite-labels
     answer: |
       区别在**由谁主管和拨款**：部属高校归教育部等中央部门，面向全国招生；省属高校归地方，名额主要给本省。
 

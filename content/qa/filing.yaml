@@ -30,6 +30,10 @@ entries:
       - 前面冲的没冲上耽误后面的志愿吗
       - 别人填第一个我填第十个先录谁
       - 第一志愿重要吗
+      - 学校会不会嫌我把它填得靠后
+      - 前几个志愿没够着后面还有效吗
+      - 学校能看到我把它排第几吗
+      - 第一志愿滑档了第二志愿还能录吗
     keywords: [第一志愿, 第二志愿, 平行志愿]
     article: parallel-choice
     answer: |
@@ -46,6 +50,9 @@ entries:
       - 喜欢的学校放前面还是分高的放前面
       - 保底的放在前面会怎样
       - 志愿顺序填反了
+      - 志愿谁先谁后有说法吗
+      - 最想去的学校放第几个
+      - 志愿要按分数从高到低排吗
     keywords: [顺序, 排序, 先后]
     article: reach-match-safe
     answer: |
@@ -109,6 +116,8 @@ entries:
       - 专业平行志愿怎么填
       - 专业加学校和院校专业组的区别
       - 一个专业一个志愿
+      - 按专业加学校填还会被调剂吗
+      - 96个志愿是96个学校还是专业
     keywords: [专业+院校, 专业加院校, 专业平行志愿]
     article: major-plus-college
     answer: |
@@ -159,6 +168,8 @@ entries:
       - 服从调剂会被调到其他学校吗
       - 调剂会被分到什么专业
       - 调剂是随机分的吗
+      - 调剂是全校随便调吗
+      - 会调剂到别的校区吗
     keywords: [组内调剂, 跨组, 调剂范围, 调剂]
     article: adjustment
     answer: |
@@ -238,6 +249,8 @@ entries:
       - 被退档了怎么补救
       - 退档后会继续投后面的学校吗
       - 退档是不是只能上专科
+      - 退档以后还有什么机会
+      - 第一志愿退档第二志愿还能投吗
     keywords: [退档, 补救]
     article: slipping-and-withdrawal
     answer: |
@@ -254,6 +267,9 @@ entries:
       - 滑档了还能上本科吗
       - 一个学校都没录取怎么办
       - 没被录取还有机会吗
+      - 万一全都没录上怎么办
+      - 平行志愿也会滑档吗
+      - 本科批没走成怎么办
     keywords: [滑档, 掉档, 落榜]
     article: slipping-and-withdrawal
     common: true
@@ -287,7 +303,7 @@ entries:
       - 补录名额在哪里看
       - 征求志愿是什么
     keywords: [征集志愿, 征求志愿]
-    article: supplementary-round
+    article: slipping-and-withdrawal
     answer: |
       征集志愿俗称补录：一个批次录完后，考试院公布**没招满的计划**，让尚未被录取的考生重新填报。
 
@@ -302,7 +318,7 @@ entries:
       - 没过线能填征集志愿吗
       - 征集志愿的分数比第一次高吗
     keywords: [征集志愿, 降分]
-    article: supplementary-round
+    article: slipping-and-withdrawal
     answer: |
       不一定降，好学校的征集线**常常比第一轮更高**，因为名额少，而滑档的高分考生都在争。
 
@@ -317,7 +333,7 @@ entries:
       - 能主动退档再报别的学校吗
       - 录取了还能换学校吗
     keywords: [主动退档, 换录, 已经被录取]
-    article: supplementary-round
+    article: slipping-and-withdrawal
     answer: |
       不能。征集志愿只面向**没有被任何学校录取**的考生，按志愿正常录取后也不办理退档换录。
 
@@ -362,6 +378,9 @@ entries:
       - 组内专业怎么排序
       - 第一专业填什么
       - 只填一个专业可以吗
+      - 专业只填一两个行不行
+      - 6个专业要填满吗
+      - 专业之间要不要拉开梯度
     keywords: [专业顺序, 六个专业, 第一专业]
     article: major-allocation
     answer: |
@@ -408,6 +427,8 @@ entries:
       - 同分排序规则
       - 同分为什么位次不一样
       - 同分是先看语文还是数学
+      - 和别人考了一样的分谁排前面
+      - 分数刚好等于投档线能进吗
     keywords: [同分, 小分]
     article: rank-not-score
     answer: |
@@ -453,6 +474,9 @@ entries:
       - 确认之后还能改吗
       - 截止以后能改志愿吗
       - 志愿锁定了想重新填
+      - 已经点了确认发现填错
+      - 交上去的志愿想换学校来得及吗
+      - 保存以后还能调整吗
     keywords: [修改志愿, 改志愿, 提交]
     article: filing-checklist
     answer: |
@@ -467,6 +491,8 @@ entries:
       - 志愿没提交系统就关了
       - 过了截止时间没填
       - 志愿忘了保存
+      - 忘填志愿了
+      - 没赶上报志愿
     keywords: [错过, 补报, 忘记填]
     article: filing-checklist
     answer: |
@@ -482,6 +508,8 @@ entries:
       - 填志愿有几天时间
       - 志愿什么时候截止
       - 先出分还是先填志愿
+      - 成绩出来多久开始报志愿
+      - 最后一天几点关系统
     keywords: [填报时间, 截止时间]
     article: admission-calendar
     answer: |
@@ -513,6 +541,7 @@ entries:
       - 账号被锁了
       - 考生号忘记了
       - 准考证丢了影响填志愿吗
+      - 忘记志愿填报的登录密码
     keywords: [密码, 重置, 考生号]
     article: filing-checklist
     answer: |
@@ -544,6 +573,7 @@ entries:
       - 填志愿那本厚书怎么用
       - 招生专业目录里没有的专业能报吗
       - 这个学校在我省不招生还能报吗
+      - 怎么查学校今年招几个人
     keywords: [招生计划, 招生人数, 招生目录]
     article: read-the-charter
     answer: |
@@ -618,6 +648,8 @@ entries:
       - 还有三本吗
       - 怎么看一个学校是一本还是二本
       - 取消一本线了吗
+      - 一本线还有意义吗
+      - 毕业证上写几本吗
     keywords: [一本, 二本, 三本, 批次合并]
     article: batch-merger
     basis: 各省考试院截至 2026 年的招生办法，以本省当年规定为准
@@ -665,6 +697,8 @@ entries:
       - 提前批被退档有影响吗
       - 提前批和本科批能同时报吗
       - 军校警校没录上还能上普通大学吗
+      - 报了提前批还能报普通本科吗
+      - 提前批滑档了怎么办
     keywords: [提前批, 本科批]
     article: early-batch
     common: true
@@ -701,3 +735,33 @@ entries:
       多数省份规定，**同一段里的不同类别只能选一类**，如军事、公安、司法不能兼报。
 
       也有省份分成几段依次录取，或允许混合填报。能填几个、是平行志愿还是顺序志愿，都要看本省当年的志愿表。
+
+  - id: unsuitable-in-group
+    question: 专业组里有不想读的专业怎么办？
+    variants:
+      - 组里有天坑专业还能报吗
+      - 只喜欢组里的一个专业
+      - 怎么避免被调剂到护理土木
+      - 怎样保证录到想要的专业
+      - 什么样的专业组比较干净
+    keywords: [组内专业, 保专业]
+    article: major-groups
+    answer: |
+      调剂时**不能排除某个专业**，服从就意味着组内任何一个都有可能。
+
+      位次明显高于目标专业的往年线时，可以填，并把能接受的专业都写上。只是勉强够得上这个组，就换一所层次稍低、组内专业都能接受的学校。不要靠不服从调剂来躲，那会被退档。
+
+  - id: cross-track
+    question: 物理类能报历史类的计划吗？
+    variants:
+      - 理科生能报文科专业吗
+      - 可以跨科类填志愿吗
+      - 选物理能学法学汉语言吗
+      - 文理兼收是什么意思
+      - 物理类和历史类一起排名吗
+    keywords: [跨科类, 文理兼收, 文理兼招]
+    article: subject-requirements
+    answer: |
+      不能跨类填报。物理类和历史类**分别编计划、排位次、投档**。
+
+      但法学、汉语言文学、会计等许多专业在两类里都有名额，这就是文理兼收。只要它列在你这一类的招生计划里，选科也符合，就可以报。

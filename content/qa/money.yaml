@@ -10,6 +10,7 @@ entries:
       - 住宿费多少
       - 一个月生活费多少合适
       - 哪些专业学费贵
+      - 大学四年一共要多少钱
     keywords: [学费, 住宿费, 生活费, 费用]
     article: costs-and-aid
     basis: 常见收费范围，以本省当年招生计划为准
@@ -26,6 +27,9 @@ entries:
       - 贫困生有哪些资助
       - 低保家庭上大学有补助吗
       - 学费可以缓交吗
+      - 家里穷学费凑不齐
+      - 家庭条件不好读不起大学
+      - 建档立卡户有什么补助
     keywords: [绿色通道, 资助, 交不起, 贫困生]
     article: costs-and-aid
     answer: |
@@ -88,7 +92,7 @@ entries:
       - 有没有上学不花钱还有补贴的
       - 免费上大学的途径
     keywords: [免学费, 免费]
-    article: service-routes
+    article: early-batch
     answer: |
       主要有**军校、公费师范生、优师计划和农村订单定向医学生**，部分省份还有公费农科生。
 

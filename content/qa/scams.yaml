@@ -10,6 +10,9 @@ entries:
       - 熟人说可以运作进军校
       - 花钱补录靠谱吗
       - 不成功全额退款
+      - 有人说给几万就能弄进好学校
+      - 中介说分不够也能包录取
+      - 托人走后门上大学
     keywords: [内部指标, 内部名额, 点招, 找关系, 花钱]
     article: admission-scams
     answer: |
@@ -26,6 +29,8 @@ entries:
       - 志愿卡有用吗
       - 机构说有内部数据
       - AI填志愿可信吗
+      - 花几千块找人报志愿值得吗
+      - 要不要找专家帮忙填
     keywords: [志愿机构, 规划师, 志愿卡, 机构]
     article: adviser-scams
     answer: |

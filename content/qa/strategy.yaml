@@ -10,6 +10,8 @@ entries:
       - 报志愿要注意什么
       - 家长要提前做哪些准备
       - 怎么选大学
+      - 新手家长从哪里下手
+      - 报志愿有哪些误区和坑
     keywords: [技巧, 入手, 注意事项]
     article: four-steps
     common: true
@@ -29,6 +31,7 @@ entries:
       - 能直接拿去年的分数线比吗
       - 位次法怎么用
       - 按分报还是按名次报
+      - 分数比去年录取线高就稳了吗
     keywords: [位次, 位次法, 分数]
     article: rank-not-score
     common: true
@@ -78,7 +81,7 @@ entries:
       - 今年的分数怎么换算成去年的
       - 我的分相当于往年多少分
     keywords: [等位分, 等效分, 同位分, 换算]
-    article: equivalent-score
+    article: rank-not-score
     answer: |
       先查今年的**位次**，再到往年的一分一段表里找这个位次对应的分数，那就是等位分。
 
@@ -92,7 +95,7 @@ entries:
       - 超本科线多少分怎么参考
       - 两线差法
     keywords: [线差, 线差法]
-    article: equivalent-score
+    article: rank-not-score
     answer: |
       线差是**分数减去当年的批次线**，拿你的线差去比学校往年的线差。
 
@@ -123,6 +126,7 @@ entries:
       - 擦线进档会怎样
       - 可以全填冲的吗
       - 冲一冲有坏处吗
+      - 位次差多少可以冲
     keywords: [冲高, 冲一冲, 擦线进, 压线进]
     article: reach-match-safe
     answer: |
@@ -171,6 +175,8 @@ entries:
       - 好大学差专业和普通大学王牌专业怎么选
       - 名校优先还是专业优先
       - 当鸡头还是凤尾
+      - 先选学校还是先选专业
+      - 末流985和顶尖211怎么选
     keywords: [学校还是专业, 学校优先, 鸡头, 凤尾]
     article: college-major-city
     common: true
@@ -187,6 +193,8 @@ entries:
       - 地域重要吗
       - 学校专业城市怎么排序
       - 去大城市读普通学校值吗
+      - 去北上广读一般的还是去西北东北读名校
+      - 选城市还是选学校
     keywords: [城市, 地域, 一线城市, 偏远]
     article: college-major-city
     answer: |
@@ -304,6 +312,8 @@ entries:
       - 只超本科线几分能上什么
       - 踩线能上公办本科吗
       - 本科线边缘怎么办
+      - 比本科线高几分怎么报
+      - 高出本科线十来分有学上吗
     keywords: [压线, 踩线, 刚过本科线]
     article: near-the-line
     answer: |
@@ -319,6 +329,8 @@ entries:
       - 本科线下能上本科吗
       - 分数只够专科还有必要读吗
       - 高考没考好有什么选择
+      - 离本科线差几分
+      - 差一分没上本科线
     keywords: [没过本科线, 线下, 出路]
     article: near-the-line
     answer: |
@@ -407,6 +419,8 @@ entries:
       - 志愿该谁做主
       - 孩子不听劝怎么办
       - 和爸妈因为志愿吵架了
+      - 家里逼我学医我不想
+      - 孩子想去的我们不同意
     keywords: [意见不一致, 父母, 做主]
     article: college-major-city
     answer: |
@@ -422,8 +436,9 @@ entries:
       - 估分怎么选学校
       - 二模分数能参考吗
       - 出分前可以做什么
-    keywords: [模考, 一模, 二模, 估分]
-    article: equivalent-score
+      - 二模成绩到高考大概什么水平
+    keywords: [模考, 一模, 二模, 估分, 三模, 联考]
+    article: rank-not-score
     answer: |
       用**排名**估，不要直接用模考分数。
 
