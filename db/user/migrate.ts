@@ -1,9 +1,16 @@
 import type { Database, Sql } from "../database";
 import { decideTables } from "./migrations/001-decide";
 import { checklistTables } from "./migrations/002-checklist";
+import { studyTables } from "./migrations/003-study";
+import { assistantTables } from "./migrations/004-assistant";
 
 /** Append only: a database's `user_version` is the number of these that it has had. */
-const MIGRATIONS: readonly string[] = [decideTables, checklistTables];
+const MIGRATIONS: readonly string[] = [
+  decideTables,
+  checklistTables,
+  studyTables,
+  assistantTables,
+];
 
 /** Tables that hold what the user stored. Every other table is reference data. */
 export const USER_TABLE_GLOB = "user_*";
