@@ -1,0 +1,42 @@
+import {
+  listArticles,
+  listQaEntries,
+  loadQaSearch,
+} from "@/db/reference/knowledge";
+import { searchArticles } from "@/lib/knowledge/article-search";
+
+import { useLocalQuery } from "./use-database";
+import { useProfile } from "./use-profile";
+
+export function useArticles() {
+  return useLocalQuery(["articles"], listArticles);
+}
+
+export function useQaEntries() {
+  return useLocalQuery(["qa-entries"], listQaEntries);
+}
+
+/** The index is built at the first keystroke, so browsing never waits for it. */
+function useQaSearch(text: string) {
+  return useLocalQuery(["qa-search"], loadQaSearch, {
+    enabled: text.trim() !== "",
+  });
+}
+
+/** The best local answers. A question that names no province is taken to mean the profile's. */
+export function useQaMatches(question: string) {
+  const { data: search, isError, refetch } = useQaSearch(question);
+  const provinceCode = useProfile()?.provinceCode;
+  return { data: search?.(question, { provinceCode }), isError, refetch };
+}
+
+/** Best first; blank text gives every article. */
+export function useArticleMatches(text: string) {
+  const { data: articles, isError, refetch } = useArticles();
+  const searchQa = useQaSearch(text).data ?? (() => []);
+  return {
+    data: articles && searchArticles(articles, text, searchQa),
+    isError,
+    refetch,
+  };
+}
