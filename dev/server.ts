@@ -1,10 +1,15 @@
-import { readSettings } from "@/server/settings";
+import { createModel } from "@/server/ai/model";
+import { modelSettings } from "@/server/ai/settings";
+import { parseSettings, readSettings } from "@/server/settings";
 import { type RunningServer, startServer } from "@/server/start";
+import { z } from "zod";
 
 import { SAMPLE_COLLEGE, TEST_LOGIN } from "./sample-circle";
 import { createDatabaseIfMissing } from "./server/create-database";
 import { printedMail, printedSms } from "./server/printed-messages";
+import { scriptedModel } from "./server/scripted-model";
 import { seedCircle } from "./server/seed-circle";
+import { devStores } from "./server/stores";
 
 const DEV_SETTINGS = {
   PAPERS_DIR: ".cache/papers",
@@ -23,6 +28,10 @@ export async function startDevServer(): Promise<RunningServer> {
     settings,
     mail: printedMail,
     sms: printedSms,
+    model: process.env.AI_BASE_URL
+      ? createModel(parseSettings(z.object(modelSettings), process.env))
+      : scriptedModel,
+    stores: devStores,
   });
   await seedCircle(server.db);
   console.log(

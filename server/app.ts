@@ -7,6 +7,7 @@ import {
 
 import { accountRoutes } from "./accounts/account-routes";
 import { signInRoutes } from "./accounts/sign-in-routes";
+import { aiRoutes } from "./ai/routes";
 import { circleRoutes } from "./circle/routes";
 import type { ServerContext, ServerDeps } from "./context";
 import { replyWithError } from "./error-handler";
@@ -14,6 +15,7 @@ import { healthRoutes } from "./health";
 import { createCounters } from "./limits/counters";
 import { loggerOptions, logRequest } from "./logging";
 import { paperRoutes } from "./papers/routes";
+import { purchaseRoutes } from "./purchases/routes";
 import { Refusal } from "./refusal";
 import { sweepHourly } from "./sweep";
 
@@ -48,6 +50,8 @@ export async function buildServer(deps: ServerDeps): Promise<FastifyInstance> {
   sweepHourly(app, db);
 
   app.register(healthRoutes, context);
+  app.register(aiRoutes, context);
+  app.register(purchaseRoutes, context);
   app.register(paperRoutes, context);
   app.register(signInRoutes, context);
   app.register(accountRoutes, context);

@@ -1,9 +1,11 @@
 import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 
+import type { Model } from "./ai/model";
 import type { Db } from "./database/connect";
 import type { Counters } from "./limits/counters";
 import type { Mailer } from "./messages/mail";
 import type { SmsSender } from "./messages/sms";
+import type { Stores } from "./purchases/store";
 import type { Settings } from "./settings";
 
 /** What an entry point hands in. */
@@ -12,6 +14,8 @@ export interface ServerDeps {
   db: Db;
   mail: Mailer;
   sms: SmsSender;
+  model: Model;
+  stores: Stores;
 }
 
 export interface ServerContext extends ServerDeps {

@@ -5,11 +5,12 @@ let serial = 0;
 export const newMobile = () => String(13_900_000_000 + ++serial);
 export const newEmail = () => `member${++serial}@zemu.test`;
 
-/** The HTTP client of a caller whom the server has not seen, so that no per-caller limit carries over. */
-export function newCaller(server) {
-  const forwarded = {
-    "x-forwarded-for": `2001:db8:${(++serial).toString(16)}::1`,
-  };
+/** The HTTP client of a caller: by default one whom the server has not seen, so that no per-caller limit carries over. */
+export function newCaller(
+  server,
+  address = `2001:db8:${(++serial).toString(16)}::1`,
+) {
+  const forwarded = { "x-forwarded-for": address };
   return createHttpApi({
     baseUrl: server.url,
     fetch: (url, init) =>

@@ -3,16 +3,19 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 
 import { createHttpApi } from "@/api/client/http-api";
+import { devStores } from "@/dev/server/stores";
+import { createModel } from "@/server/ai/model";
 import { createSmtpMailer } from "@/server/messages/mail";
 import { createSmsGateway } from "@/server/messages/sms";
 import { readSettings } from "@/server/settings";
 import { startServer } from "@/server/start";
 
 import { startMailbox, startSmsGateway } from "./messages";
+import { startModelServer } from "./model-server";
 import { createTestDatabase } from "./postgres";
 
 /**
- * The real server on loopback, with its real mail and SMS clients, on a throw-away database.
+ * The real server on loopback, with its real mail, SMS and model clients, on a throw-away database.
  * `env` overrides settings and `deps` what an entry hands in. Pass `databaseUrl` to share a database.
  */
 export async function startTestServer({
@@ -20,12 +23,14 @@ export async function startTestServer({
   deps = {},
   databaseUrl = undefined,
 } = {}) {
-  const [database, mailbox, smsGateway, papersFolder] = await Promise.all([
-    databaseUrl ? { url: databaseUrl } : createTestDatabase(),
-    startMailbox(),
-    startSmsGateway(),
-    mkdtemp(path.join(tmpdir(), "zemu-papers-")),
-  ]);
+  const [database, mailbox, smsGateway, model, papersFolder] =
+    await Promise.all([
+      databaseUrl ? { url: databaseUrl } : createTestDatabase(),
+      startMailbox(),
+      startSmsGateway(),
+      startModelServer(),
+      mkdtemp(path.join(tmpdir(), "zemu-papers-")),
+    ]);
 
   const settings = readSettings({
     DATABASE_URL: database.url,
@@ -42,6 +47,8 @@ export async function startTestServer({
     settings,
     mail: createSmtpMailer(mailbox.url, "codes@zemu.test"),
     sms: createSmsGateway(smsGateway.url, smsGateway.token),
+    model: createModel(model.settings),
+    stores: devStores,
     ...deps,
   });
 
@@ -50,6 +57,7 @@ export async function startTestServer({
     settings,
     mailbox,
     smsGateway,
+    model,
     api: createHttpApi({ baseUrl: server.url, fetch }),
     async stop() {
       server.app.server.closeAllConnections();
@@ -58,6 +66,7 @@ export async function startTestServer({
         database.stop?.(),
         mailbox.stop(),
         smsGateway.stop(),
+        model.stop(),
         rm(papersFolder, { recursive: true }),
       ]);
     },

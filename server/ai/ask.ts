@@ -1,0 +1,125 @@
+import type { ModelMessage } from "ai";
+import isEqual from "lodash/isEqual";
+import unionWith from "lodash/unionWith";
+
+import type { AskRequest } from "@/api/contract/ai";
+import { staysOnDevice } from "@/lib/ai/history";
+import type { Answer, Card } from "@/lib/assistant/answer";
+import type { Context } from "@/lib/assistant/context";
+import { answerToText } from "@/lib/assistant/plain-text";
+
+import type { Briefing } from "./converse";
+import { createEvidence, scopeOf } from "./evidence";
+import { rebuildReport } from "./listed-report";
+import { askPrompt } from "./prompts";
+import type { Reference } from "./reference";
+import { createTools, type LookUp } from "./tools";
+
+/** With the step and output limits, these bound what one answer can cost. */
+const MAX_LOOK_UPS = 6;
+const MAX_MATERIAL_LENGTH = 4000;
+
+/** Cut at a line's end, so that no figure is halved. */
+function materialOf(answer: Answer): string {
+  const text = answerToText(answer);
+  return text.length > MAX_MATERIAL_LENGTH
+    ? text.slice(0, text.lastIndexOf("\n", MAX_MATERIAL_LENGTH) + 1)
+    : text;
+}
+
+async function contextOf(
+  reference: Reference,
+  { history, profile, items, level }: AskRequest,
+): Promise<Context> {
+  const report =
+    profile &&
+    items &&
+    (await rebuildReport(reference, { profile, items, level }));
+  let context: Context = { today: new Date(), profile, report };
+  for (const turn of history)
+    context = {
+      ...context,
+      previous: await reference.assistant.understand(turn.question, context),
+    };
+  return context;
+}
+
+/** Answers as the phone would, and briefs the model with that. Some questions are not for the model at all. */
+export async function briefOnQuestion(
+  reference: Reference,
+  request: AskRequest,
+): Promise<Briefing | Answer> {
+  const { assistant } = reference;
+  const context = await contextOf(reference, request);
+  const local = await assistant.ask(request.question, context);
+  if (staysOnDevice(local.question.intent)) return local;
+
+  const evidence = createEvidence(
+    reference,
+    local.question.candidate,
+    context.today,
+  );
+  for (const { question } of [...request.history, request])
+    evidence.addTyped(question);
+  let cards: Card[] = [];
+  let cardsSent = 0;
+  let lookUps = 0;
+
+  function adopt(answer: Answer): string {
+    evidence.addAnswer(answer, scopeOf(answer.question));
+    cards = unionWith(cards, answer.cards, isEqual);
+    return materialOf(answer);
+  }
+
+  const lookUp: LookUp = async (words, pose) => {
+    if (++lookUps > MAX_LOOK_UPS) return "查询次数已用完，请根据已有资料作答。";
+    // A tool knows the candidate, and nothing of the colleges or majors under discussion.
+    const known: Context = {
+      ...context,
+      previous: {
+        ...local.question,
+        colleges: [],
+        fields: [],
+        years: [],
+        ambiguities: [],
+      },
+    };
+    const understood = await assistant.understand(
+      words.filter(Boolean).join("，"),
+      known,
+    );
+    return adopt(
+      await assistant.answer(
+        { ...understood, aspect: undefined, ...pose(understood) },
+        known,
+      ),
+    );
+  };
+
+  const material = adopt(local);
+  // A follow-up often sets its answer beside the last one's figures.
+  if (context.previous)
+    evidence.addAnswer({
+      ...(await assistant.answer(context.previous, context)),
+      text: "",
+    });
+
+  return {
+    system: askPrompt(context.today, material),
+    messages: [
+      ...request.history.flatMap(({ question, answer }): ModelMessage[] => [
+        { role: "user", content: question },
+        { role: "assistant", content: answer || "（未作答）" },
+      ]),
+      { role: "user", content: request.question },
+    ],
+    tools: createTools(lookUp),
+    evidence,
+    opening: scopeOf(local.question),
+    takeCards() {
+      const fresh = cards.slice(cardsSent);
+      cardsSent = cards.length;
+      return fresh;
+    },
+  };
+}

@@ -1,0 +1,75 @@
+import { type Claim, readClaims } from "./claims";
+import type { Fact } from "./fact";
+import { isRuleOfThumb, isTrueGap } from "./gaps";
+import { createBoldMender, createTableReader, disarm } from "./markdown";
+import type { Vocabulary } from "./mentions";
+import { toPlain } from "./plain";
+import { promisesAdmission } from "./promises";
+import { isMisplaced } from "./relations";
+import type { Scope } from "./scope";
+import { createSentenceSplitter } from "./sentences";
+import { isSupported } from "./support";
+
+/** What the guard checks against. It may grow while the model writes, as tools are called. */
+export interface Evidence {
+  readonly facts: readonly Fact[];
+  readonly vocabulary: Vocabulary;
+}
+
+export type Ruling = { type: "text"; text: string } | { type: "withheld" };
+
+/** The guard reads no English numerals, so it lets none through. */
+const ENGLISH_NUMERAL = /hundred|thousand/;
+
+function holds(claim: Claim, closing: Scope, facts: readonly Fact[]): boolean {
+  if (isSupported(claim, facts)) return !isMisplaced(claim, closing, facts);
+  return isTrueGap(claim, facts) || isRuleOfThumb(claim);
+}
+
+/** Checks a model's text a sentence at a time. `opening` is what the question was about. */
+export function createGuard(evidence: Evidence, opening: Scope) {
+  const splitter = createSentenceSplitter();
+  const readTable = createTableReader();
+  const mendBold = createBoldMender();
+  // Follows only what was shown, since that is all that the reader has to go by.
+  let scope = opening;
+  let isCollegeHidden = false;
+
+  function rule(sentence: string): Ruling[] {
+    const text = disarm(mendBold(readTable(sentence)));
+    const plain = toPlain(text);
+    const read = readClaims(plain, scope, evidence.vocabulary);
+    const isSound =
+      !promisesAdmission(plain) &&
+      !ENGLISH_NUMERAL.test(plain) &&
+      // After a withheld sentence about another college, 它 would point at the wrong one.
+      !(isCollegeHidden && read.leansOnContext) &&
+      read.claims.every((claim) => holds(claim, read.scope, evidence.facts));
+
+    if (!isSound) {
+      isCollegeHidden ||=
+        String(read.scope.colleges) !== String(scope.colleges);
+      return [
+        { type: "withheld" },
+        ...(text.endsWith("\n") ? [{ type: "text", text: "\n" } as const] : []),
+      ];
+    }
+    if (read.scope.colleges !== scope.colleges) isCollegeHidden = false;
+    // 今年 ends with its sentence, unless that is a heading.
+    scope =
+      read.scope.isYearRelative && /[。!?]$/.test(plain)
+        ? { ...read.scope, years: scope.years, isYearRelative: false }
+        : read.scope;
+    return text ? [{ type: "text", text }] : [];
+  }
+
+  return {
+    push: (chunk: string): Ruling[] => splitter.push(chunk).flatMap(rule),
+
+    /** Rules on the last sentence. One that was cut short is dropped, as its end could change its meaning. */
+    finish({ isCut = false } = {}): Ruling[] {
+      const rest = splitter.drain();
+      return isCut && !/[。！？][”*]*$/.test(rest) ? [] : rule(rest);
+    },
+  };
+}
