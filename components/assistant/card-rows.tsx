@@ -10,7 +10,10 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { BAND_TONES, type Tone } from "@/constants/theme";
 import { describeTuition } from "@/lib/admission/describe-programme";
-import { describeOdds } from "@/lib/admission/report/describe";
+import {
+  describeLineRank,
+  describeOdds,
+} from "@/lib/admission/report/describe";
 import type {
   CollegeRow,
   MajorLineRow,
@@ -18,6 +21,7 @@ import type {
 } from "@/lib/assistant/answer";
 import { joinFacts } from "@/lib/format";
 import { describeCollege } from "@/lib/library/college-facts";
+import { describePastLine } from "@/lib/sharing/shared-report";
 
 const TONES: Record<Standing, Tone> = {
   ...BAND_TONES,
@@ -87,10 +91,11 @@ export function CollegeLinesRow({
         <View className="flex-1 gap-0.5">
           <View className="flex-row flex-wrap items-center gap-x-1">
             <Text variant="label" className="mr-0.5 shrink">
-              {joinFacts(college.name, major)}
+              {college.name}
             </Text>
             <CollegeTags college={{ tags: college.tags.slice(0, 1) }} />
           </View>
+          {major !== undefined && <Text color="blue">{major}</Text>}
           <Note text={describeCollege(t, college)} />
         </View>
         <View className="items-end gap-0.5">
@@ -113,21 +118,37 @@ export function MajorLinesRow({
   note,
 }: MajorLineRow) {
   const { t } = useTranslation();
+  const [newest, ...earlier] = lines;
   return (
-    <View className="gap-2 px-4 py-3">
-      <View className="flex-row items-start gap-2">
-        <View className="flex-1 gap-0.5">
-          <Text variant="label">{name}</Text>
-          <Note
-            text={joinFacts(
-              tuition !== undefined && describeTuition(t, tuition),
-              note,
-            )}
-          />
+    <View className="flex-row items-start gap-3 px-4 py-3">
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row flex-wrap items-center gap-x-1.5">
+          <Text variant="label" className="shrink">
+            {name}
+          </Text>
+          <StandingPill standing={standing} />
         </View>
-        <StandingPill standing={standing} />
+        <Note
+          text={joinFacts(
+            tuition !== undefined && describeTuition(t, tuition),
+            note,
+          )}
+        />
+        <Note
+          text={earlier.map((line) => describePastLine(t, line)).join("\n")}
+        />
       </View>
-      <PastLines lines={lines} />
+      {newest && (
+        <View className="items-end">
+          <Text variant="heading" color="blue">
+            {t("terms.scoreValue", { score: newest.score })}
+          </Text>
+          <Note text={`${t("terms.rank")} ${describeLineRank(t, newest)}`} />
+          <Text variant="pill" strong={false} color="muted">
+            {newest.year} {t(`terms.figure.${newest.figure}`)}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }

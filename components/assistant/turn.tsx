@@ -57,6 +57,11 @@ export function TurnView({ turn, onSend }: TurnViewProps) {
         {onSend && answer.choices.length > 0 && (
           <Choices choices={answer.choices} onSend={onSend} />
         )}
+        {answer.notes.length > 0 && (
+          <Text variant="caption" color="muted">
+            {answer.notes.join("")}
+          </Text>
+        )}
         {onSend && premises.length > 0 && (
           <>
             <Divider />

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import type { Sql } from "@/db/database";
 
+import { ask } from "./ops/ask";
 import { line } from "./ops/line";
 import { majors } from "./ops/majors";
 import { rank } from "./ops/rank";
@@ -13,6 +14,7 @@ const OPS = {
   line,
   majors,
   report,
+  ask,
   search,
 };
 

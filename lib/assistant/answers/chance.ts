@@ -1,0 +1,198 @@
+import type { College } from "@/lib/admission/college";
+import { describeRequirement } from "@/lib/admission/describe-programme";
+import type { Pool } from "@/lib/admission/lines";
+import {
+  describeMajorVerdict,
+  describeOdds,
+  describeReason,
+  describeVerdict,
+} from "@/lib/admission/report/describe";
+import type { PastLine, ReportMajor } from "@/lib/admission/report/report";
+import {
+  judgeCollege,
+  type Outcome,
+  type Verdict,
+} from "@/lib/admission/report/verdict";
+import { standingOf } from "@/lib/admission/standing";
+import { inChinese as t } from "@/lib/i18n";
+
+import type { CollegeRow, MajorLineRow, Standing } from "../answer";
+import type { Question } from "../question";
+import { answerCutoff } from "./cutoff";
+import { collegesOf, type Desk, type Reply } from "./desk";
+import { closestFirst, collegesCard, mainLines, majorLinesCard } from "./lines";
+import { ASK_FIGURE, forEachPool, hasFigure, profileOf } from "./pools";
+import { caveats, describeStanding } from "./standing";
+import { bullets, lineOf, listed, poolName } from "./wording";
+
+function toStanding(outcome: Outcome | null): Standing | undefined {
+  if (outcome === "underLine") return "tooHigh";
+  return outcome === null || outcome === "unbanded" || outcome === "noLine"
+    ? undefined
+    : outcome;
+}
+
+function toMajorRow(
+  { name, lines, tuition, requirement }: ReportMajor,
+  outcome: Outcome | null,
+): MajorLineRow {
+  return {
+    name,
+    lines,
+    standing: toStanding(outcome),
+    tuition: tuition ?? undefined,
+    note: describeRequirement(t, requirement),
+  };
+}
+
+export interface Judgement {
+  verdict: Verdict;
+  row: CollegeRow;
+  planYear: number;
+}
+
+/** The report's verdict on one college, and on the question's fields there. */
+export async function judge(
+  college: College,
+  pool: Pool,
+  { candidate, fields }: Question,
+  desk: Desk,
+): Promise<Judgement> {
+  const [profile, admissions] = await Promise.all([
+    profileOf(candidate, pool, desk),
+    desk.source.admissions(pool, college.level),
+  ]);
+  const verdict = judgeCollege(
+    admissions,
+    profile,
+    college,
+    fields.flatMap(({ codes }) => codes),
+  );
+  const lines = verdict.item?.lines ?? (await mainLines(college, pool, desk));
+  return {
+    verdict: { ...verdict, majors: closestFirst(verdict.majors, fields) },
+    row: {
+      college,
+      lines,
+      standing: toStanding(verdict.outcome),
+      odds: verdict.item?.odds ?? undefined,
+    },
+    planYear: admissions.planYear,
+  };
+}
+
+const newestLine = ([line]: readonly PastLine[]) =>
+  line
+    ? `${line.year} 年${t(`terms.figure.${line.figure}`)} ${lineOf(line)}。`
+    : "";
+
+function describeCollegeChance({ verdict, row }: Judgement): string {
+  const odds =
+    row.odds === undefined
+      ? ""
+      : `位次相近的考生，${describeOdds(t, row.odds)}能过线。`;
+  return describeVerdict(t, verdict) + odds;
+}
+
+/** The conclusion: on the major if one was asked about, since a college within reach says little of it. */
+function conclude(judgement: Judgement, { fields }: Question): string {
+  const { college, majors, item } = judgement.verdict;
+  const [major] = majors;
+  if (major)
+    return `${college.name}的${describeMajorVerdict(t, major)}${major.outcome === "subjectsClosed" ? "" : newestLine(major.lines)}`;
+  const absent =
+    fields.length > 0 && item
+      ? `没有收录${college.name}${listed(fields)}在这个科类的普通类录取线，只能看学校：`
+      : "";
+  return (
+    absent +
+    describeCollegeChance(judgement) +
+    (item ? "" : newestLine(judgement.row.lines))
+  );
+}
+
+function explain(judgement: Judgement): string[] {
+  const { item, majors } = judgement.verdict;
+  if (!item) return [];
+  const reasons = item.reasons
+    .slice(0, 4)
+    .map((reason) => describeReason(t, reason));
+  return [
+    ...(majors.length > 0
+      ? [`如果不挑专业，${describeCollegeChance(judgement)}`]
+      : []),
+    bullets(reasons),
+  ];
+}
+
+async function chanceIn(
+  pool: Pool,
+  question: Question,
+  desk: Desk,
+): Promise<Reply> {
+  const { candidate } = question;
+  const judgements = await Promise.all(
+    collegesOf(question, desk).map((college) =>
+      judge(college, pool, question, desk),
+    ),
+  );
+  const standing = standingOf(
+    await desk.source.scale(pool),
+    await profileOf(candidate, pool, desk),
+  );
+  const conclusions = judgements.map((judgement) =>
+    conclude(judgement, question),
+  );
+  const only = judgements.length === 1 ? judgements[0] : undefined;
+  const basis = `${describeStanding(candidate, pool, standing)}。`;
+  const findings = only ? conclusions.join("") : bullets(conclusions);
+  const isOneOfTwoTracks = !candidate.track && pool.track !== "general";
+
+  const majorCards = judgements.map(
+    ({ verdict: { college, majors, item }, planYear }) => {
+      const withinReach = only && !isOneOfTwoTracks ? (item?.majors ?? []) : [];
+      const rows =
+        majors.length > 0
+          ? majors.map((major) => toMajorRow(major, major.outcome))
+          : withinReach.map((major) => toMajorRow(major, major.band));
+      return majorLinesCard(college, pool, rows, planYear);
+    },
+  );
+  return {
+    say: isOneOfTwoTracks
+      ? [`${basis}${only ? "" : "\n\n"}${findings}`]
+      : [findings, basis, ...(only ? explain(only) : [])],
+    notes: caveats(
+      judgements.flatMap(({ verdict }) => verdict.notices),
+      candidate,
+    ),
+    cards: [
+      collegesCard(
+        `${poolName(pool)}录取线`,
+        judgements.map(({ row }) => row),
+        pool,
+      ),
+      ...majorCards,
+    ],
+    followUps: [
+      "这个成绩还能报哪些学校",
+      only && `${only.row.college.name}各专业多少分`,
+      "推荐几所保底的学校",
+    ],
+  };
+}
+
+export async function answerChance(
+  question: Question,
+  desk: Desk,
+): Promise<Reply> {
+  const { candidate } = question;
+  if (candidate.provinceCode && hasFigure(candidate))
+    return forEachPool(candidate, desk, (pool) =>
+      chanceIn(pool, question, desk),
+    );
+  const lines = await answerCutoff(question, desk);
+  return candidate.provinceCode
+    ? { ...lines, ask: (lines.ask ?? "") + ASK_FIGURE.ask }
+    : lines;
+}

@@ -1,0 +1,168 @@
+import { describeRequirement } from "@/lib/admission/describe-programme";
+import type { Major, MajorDetail } from "@/lib/admission/major";
+import { meets, type SubjectRequirement } from "@/lib/admission/subjects";
+import { joinFacts } from "@/lib/format";
+import { inChinese as t } from "@/lib/i18n";
+import { CONFIDENT } from "@/lib/knowledge/qa-search";
+
+import type { MajorsCard } from "../answer";
+import type { Candidate, Field, Question } from "../question";
+import { type Desk, mergeReplies, type Optional, type Reply } from "./desk";
+import { CARD_ROWS } from "./lines";
+import { entryReply, entryReplyById, searchKnowledge } from "./policy";
+import { listed, SOURCES } from "./wording";
+
+export function majorsOf(fields: readonly Field[], { lexicon }: Desk): Major[] {
+  return fields.flatMap(({ codes }) =>
+    codes.flatMap((code) =>
+      lexicon.majors.filter((major) => major.code.startsWith(code)),
+    ),
+  );
+}
+
+export async function detailsOf(
+  majors: readonly Major[],
+  { source }: Desk,
+): Promise<MajorDetail[]> {
+  const details = await Promise.all(
+    majors.map(({ code }) => source.majorDetail(code)),
+  );
+  return details.filter((detail) => detail !== null);
+}
+
+/** The catalogue parts alternatives with commas: 五年,四年. */
+const either = (alternatives: string) => alternatives.replace(/[,，]/g, "或");
+
+export const describeBasics = (major: MajorDetail): string =>
+  `属于${major.discipline}门类的${major.category}，学制${either(major.duration)}，授予${either(major.degree)}学士学位`;
+
+export const describeCareers = ({ careers }: MajorDetail): string =>
+  careers.length > 0 ? `常见的就业方向有${careers.join("、")}。` : "";
+
+export function majorsCard(majors: readonly MajorDetail[]): MajorsCard {
+  const rows = majors.map(({ code, name, category, duration, degree }) => ({
+    code,
+    name,
+    detail: joinFacts(
+      code,
+      category,
+      either(duration),
+      `${either(degree)}学位`,
+    ),
+  }));
+  return { kind: "majors", rows, source: SOURCES.majors };
+}
+
+/** Whether the candidate's subjects do, as far as they are known. */
+export function describeSubjectFit(
+  requirement: SubjectRequirement,
+  { subjects = [], droppedSubject, track }: Candidate,
+): string {
+  const isHumanities = track === "history" || track === "arts";
+  const lacksOne = requirement.allOf.some(
+    (subject) =>
+      subject === droppedSubject || (subject === "physics" && isHumanities),
+  );
+  if (lacksOne || (subjects.length === 3 && !meets(requirement, subjects)))
+    return "你的选科不符合这个要求。";
+  return subjects.length > 0 && meets(requirement, subjects)
+    ? "你的选科符合这个要求。"
+    : "";
+}
+
+function describeSubjects(
+  { name, usualRequirement }: MajorDetail,
+  candidate: Candidate,
+): string | undefined {
+  if (!usualRequirement) return undefined;
+  const { requirement, share } = usualRequirement;
+  const rule = `${name}最常见的选科要求是「${describeRequirement(t, requirement)}」，约占已收录招生计划的 ${Math.round(share * 100)}%，具体看各校规定。`;
+  return rule + describeSubjectFit(requirement, candidate);
+}
+
+function aboutMajor(
+  major: MajorDetail,
+  { aspect, candidate }: Question,
+): Optional<string>[] {
+  const basics = `**${major.name}**${describeBasics(major)}。`;
+  const subjects = describeSubjects(major, candidate);
+  switch (aspect) {
+    case "duration":
+      return [
+        `${major.name}本科读**${either(major.duration)}**，授予${either(major.degree)}学士学位。`,
+        major.caution,
+      ];
+    case "degree":
+    case "tuition":
+      return [basics, major.caution];
+    case "subjects":
+      return [
+        subjects ?? `没有收录${major.name}的选科要求，请查本省招生计划。`,
+        major.caution,
+      ];
+    case "careers":
+      return [
+        major.careers.length > 0 &&
+          `**${major.name}**${describeCareers(major)}`,
+        major.caution,
+        major.intro || basics,
+      ];
+    default:
+      return [
+        basics + major.intro,
+        describeCareers(major),
+        major.caution,
+        subjects,
+      ];
+  }
+}
+
+export async function answerMajor(
+  question: Question,
+  desk: Desk,
+): Promise<Reply> {
+  const { fields, aspect } = question;
+  const named = majorsOf(fields, desk);
+  // 计算机有哪些专业 asks about the category around the one major that the word names.
+  const [first] = named;
+  const family =
+    aspect === "members" && first && named.length === 1
+      ? [{ name: first.category, codes: [first.categoryCode] }]
+      : fields;
+  const majors = majorsOf(family, desk);
+  const details = await detailsOf(majors.slice(0, CARD_ROWS), desk);
+  const isBroad = majors.length > fields.length + 1;
+  const members =
+    isBroad &&
+    `${listed(family)}包括${listed(majors.slice(0, 12))}${majors.length > 12 ? `等 ${majors.length} 个专业` : ""}。`;
+  const described = isBroad
+    ? details.slice(0, aspect === "members" ? 0 : 1)
+    : details;
+  const facts: Reply = {
+    say: [
+      members,
+      ...described.flatMap((major) => aboutMajor(major, question)),
+    ],
+    notes: [
+      aspect === "careers" &&
+        "我没有就业率和薪资数据，请看目标学校的就业质量报告。",
+    ],
+    cards: [majorsCard(details)],
+    followUps: [
+      `${first?.name}哪些大学比较强`,
+      `我的成绩学${first?.name}能报哪些学校`,
+      aspect !== "subjects" && `${first?.name}要选哪些科`,
+    ],
+  };
+
+  if (aspect === "tuition")
+    return mergeReplies([
+      { say: ["学费由各校自己定，告诉我学校名，我可以查招生计划。"] },
+      entryReplyById("tuition", desk),
+      facts,
+    ]);
+  const [advice] = searchKnowledge(question, desk);
+  return advice && advice.confidence >= CONFIDENT
+    ? mergeReplies([facts, entryReply(advice.entry)])
+    : facts;
+}

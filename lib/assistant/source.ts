@@ -1,0 +1,33 @@
+import type { Level } from "@/lib/admission/college";
+import type { ControlLine } from "@/lib/admission/control-lines";
+import type { CollegeLine, Pool, Programme } from "@/lib/admission/lines";
+import type { Major, MajorDetail } from "@/lib/admission/major";
+import type { RankTable } from "@/lib/admission/rank-table";
+import type { Admissions } from "@/lib/admission/report/admissions";
+import type { Scale } from "@/lib/admission/standing";
+import type { QaEntry } from "@/lib/knowledge/qa";
+import type { QaSearch } from "@/lib/knowledge/qa-search";
+import type { SearchableCollege } from "@/lib/search/colleges";
+
+export interface CollegeFacts extends SearchableCollege {
+  department: string;
+  firstClassDisciplines: readonly string[];
+}
+
+/** The reference data that the assistant reads. */
+export interface Source {
+  colleges(): Promise<SearchableCollege[]>;
+  majors(): Promise<Major[]>;
+  qaEntries(): Promise<QaEntry[]>;
+  qaSearch(): Promise<QaSearch>;
+  collegeFacts(id: string): Promise<CollegeFacts | null>;
+  majorDetail(code: string): Promise<MajorDetail | null>;
+  majorsOffered(collegeId: string): Promise<Major[]>;
+  collegesOffering(majorCode: string): Promise<string[]>;
+  rankTable(pool: Pool, year: number): Promise<RankTable>;
+  controlLines(pool: Pool, year: number): Promise<ControlLine[]>;
+  linesOfCollege(pool: Pool, collegeId: string): Promise<CollegeLine[]>;
+  programmesOfCollege(pool: Pool, collegeId: string): Promise<Programme[]>;
+  scale(pool: Pool): Promise<Scale>;
+  admissions(pool: Pool, level: Level): Promise<Admissions>;
+}
