@@ -9,6 +9,8 @@ import {
 import type { AccountApi } from "@/api/contract/accounts";
 import type { CircleApi, PostPage } from "@/api/contract/circle";
 import { RemoteError } from "@/api/remote-error";
+import { i18n } from "@/lib/i18n";
+import { showToast } from "@/services/toast";
 import { useCircle } from "@/store/circle";
 import { forgetSession, useSession } from "@/store/session";
 
@@ -37,8 +39,10 @@ function useMember() {
     }).catch(async (error: unknown) => {
       const isRevoked =
         error instanceof RemoteError && error.code === "signedOut";
-      if (isRevoked && useSession.getState().token === token)
+      if (isRevoked && useSession.getState().token === token) {
+        showToast("info", i18n.t("circle.refused.signedOut"));
         await forgetSession(remote);
+      }
       throw error;
     });
   }

@@ -82,7 +82,11 @@ export function PostCard({ post, onMenu, onOpen }: PostCardProps) {
           </View>
         </Touchable>
       ) : (
-        <Text variant="row" selectable>
+        <Text
+          selectable
+          variant={post.parentId ? "body" : "row"}
+          className={post.parentId ? "-mt-1 pl-[46px]" : ""}
+        >
           {post.body}
         </Text>
       )}

@@ -33,8 +33,8 @@ export function ChecklistRow({
           <Checkbox
             value={done}
             onValueChange={onChange}
-            color={done ? colors.action : colors.muted}
-            style={BOX}
+            color={done ? colors.action : colors.main}
+            style={[BOX, { opacity: done ? 1 : 0.5 }]}
             importantForAccessibility="no-hide-descendants"
           />
           <View className="flex-1">
