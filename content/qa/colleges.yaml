@@ -78,7 +78,7 @@ entries:
       - 学院的毕业证含金量低吗
       - 学校改名升大学值得报吗
       - 怎么从校名看本科专科
-    keywords: [学院, 更名, 改名]
+    keywords: [学院]
     article: judge-a-college
     answer: |
       不一定。“大学”对规模和学科数量要求更高，但**同层次的学历效力相同**，外交学院、北京协和医学院都叫学院。
@@ -175,7 +175,7 @@ entries:
       - 2+2和3+1的区别
       - 中外合作不出国可以毕业吗
       - 中外合作能转到普通专业吗
-    keywords: [中外合作, "4+0", "2+2", "3+1", 出国]
+    keywords: [中外合作, "4+0", "2+2", "3+1"]
     article: joint-programmes
     basis: 《中外合作办学条例》（2019 年修订）及各校招生章程
     answer: |
@@ -300,7 +300,7 @@ entries:
       - 学校住宿条件怎么样
       - 想知道食堂和校园环境
       - 去哪里问学长学姐
-    keywords: [宿舍, 食堂, 住宿条件]
+    keywords: [宿舍, 住宿条件]
     article: judge-a-college
     basis: 填报经验与一般情况，不是政策规定
     answer: |

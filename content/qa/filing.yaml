@@ -53,7 +53,7 @@ entries:
       - 志愿谁先谁后有说法吗
       - 最想去的学校放第几个
       - 志愿要按分数从高到低排吗
-    keywords: [顺序, 排序, 先后]
+    keywords: [志愿顺序, 志愿排序]
     article: reach-match-safe
     answer: |
       按**想去的程度**排，越想去越靠前。
@@ -149,7 +149,7 @@ entries:
       - 服从调剂的好处和坏处
       - 不想被调剂怎么办
       - 不勾调剂有什么后果
-    keywords: [调剂, 服从调剂, 服从]
+    keywords: [调剂, 服从调剂]
     article: adjustment
     common: true
     answer: |
@@ -251,7 +251,7 @@ entries:
       - 退档是不是只能上专科
       - 退档以后还有什么机会
       - 第一志愿退档第二志愿还能投吗
-    keywords: [退档, 补救]
+    keywords: [退档]
     article: slipping-and-withdrawal
     answer: |
       本批次后面的志愿**已经失效**，不会补投。接下来只能参加本批次的征集志愿，或下一批次的录取。
@@ -363,7 +363,7 @@ entries:
       - 志愿空着有影响吗
       - 96个志愿都要填吗
       - 只报一个学校可以吗
-    keywords: [填满, 空着]
+    keywords: [填满]
     article: reach-match-safe
     answer: |
       不强制，但**建议尽量填满**，少填一个就少一次机会。
@@ -477,7 +477,7 @@ entries:
       - 已经点了确认发现填错
       - 交上去的志愿想换学校来得及吗
       - 保存以后还能调整吗
-    keywords: [修改志愿, 改志愿, 提交]
+    keywords: [修改志愿, 改志愿]
     article: filing-checklist
     answer: |
       **截止之前**通常可以改，以最后一次成功提交的为准；截止之后不能再改。
@@ -493,7 +493,7 @@ entries:
       - 志愿忘了保存
       - 忘填志愿了
       - 没赶上报志愿
-    keywords: [错过, 补报, 忘记填]
+    keywords: [补报, 忘记填]
     article: filing-checklist
     answer: |
       系统关闭后**不能补报**。
@@ -526,7 +526,9 @@ entries:
       - 可以在家填志愿吗
       - 志愿填报系统入口
       - 填志愿必须去学校用电脑吗
-    keywords: [填报系统, 填报流程, 入口]
+      - 志愿填报的官方网址
+      - 填完志愿要现场签字确认吗
+    keywords: [填报系统, 填报流程]
     article: filing-checklist
     answer: |
       只能在**本省考试院的志愿填报系统**里填，任何 App 里的方案都不算提交。
@@ -542,7 +544,7 @@ entries:
       - 考生号忘记了
       - 准考证丢了影响填志愿吗
       - 忘记志愿填报的登录密码
-    keywords: [密码, 重置, 考生号]
+    keywords: [考生号]
     article: filing-checklist
     answer: |
       先用登录页的找回功能；不行就由**考生本人带身份证**，到报名地的县（区）招办重置。
@@ -558,7 +560,7 @@ entries:
       - 专业组代码怎么查
       - 国标代码能用来填志愿吗
       - 代码填错了
-    keywords: [院校代码, 专业代码, 代码, 代号]
+    keywords: [院校代码, 专业代码, 代号]
     article: filing-checklist
     answer: |
       只认**本省考试院当年公布的招生计划**。
@@ -602,7 +604,7 @@ entries:
       - 模拟填报会影响正式录取吗
       - 志愿演练随便填可以吗
       - 模拟填的志愿会保留吗
-    keywords: [模拟填报, 演练, 模拟志愿]
+    keywords: [模拟填报, 模拟志愿]
     article: filing-checklist
     basis: 填报经验与一般情况，不是政策规定
     answer: |
@@ -714,7 +716,7 @@ entries:
       - 提前批录取后还能被后面的批次录吗
       - 提前批录上了能反悔吗
       - 提前批和本科批都够分可以选吗
-    keywords: [提前批, 放弃, 反悔]
+    keywords: [提前批]
     article: early-batch
     answer: |
       不可以。被提前批录取后，**后面所有批次的志愿都不再投档**，不去报到就只能明年再考。

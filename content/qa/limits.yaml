@@ -60,7 +60,7 @@ entries:
       - 近视五百度影响录取吗
       - 裸眼视力要求
       - 一只眼睛弱视
-    keywords: [近视, 视力, 度数]
+    keywords: [近视, 视力]
     article: medical-limits
     answer: |
       普通近视**不影响绝大多数专业**。
@@ -76,7 +76,7 @@ entries:
       - 师范有身高限制吗
       - 一米五几能学护理吗
       - 身高155有专业限制吗
-    keywords: [身高, 体重, 个子]
+    keywords: [身高]
     article: medical-limits
     basis: 高校招生章程的通行写法，以各校当年章程为准
     answer: |
@@ -156,7 +156,7 @@ entries:
       - 只招英语考生是什么意思
       - 非英语语种慎报
       - 日语高考能学医学计算机吗
-    keywords: [日语, 语种, 俄语, 日语生]
+    keywords: [语种, 俄语, 日语生]
     article: read-the-charter
     basis: 高校招生章程的通行写法，以各校当年章程为准
     answer: |
@@ -171,7 +171,7 @@ entries:
       - 哪些专业需要口试
       - 口试成绩不合格
       - 没考口语能报英语专业吗
-    keywords: [口试, 口语]
+    keywords: [口试]
     article: read-the-charter
     basis: 高校招生章程的通行写法，以各校当年章程为准
     answer: |

@@ -11,7 +11,7 @@ entries:
       - 一个月生活费多少合适
       - 哪些专业学费贵
       - 大学四年一共要多少钱
-    keywords: [学费, 住宿费, 生活费, 费用]
+    keywords: [学费, 住宿费, 生活费]
     article: costs-and-aid
     basis: 常见收费范围，以本省当年招生计划为准
     answer: |
@@ -59,7 +59,7 @@ entries:
       - 助学贷款影响征信和考公吗
       - 可以提前还贷吗
       - 读研期间要还贷款吗
-    keywords: [助学贷款, 还款, 利息, 征信]
+    keywords: [助学贷款]
     article: costs-and-aid
     answer: |
       **在校期间不用付利息**，毕业后开始自己付息，可以有 5 年只付息、不还本。
@@ -91,7 +91,7 @@ entries:
       - 不要学费的大学
       - 有没有上学不花钱还有补贴的
       - 免费上大学的途径
-    keywords: [免学费, 免费]
+    keywords: [免学费]
     article: early-batch
     answer: |
       主要有**军校、公费师范生、优师计划和农村订单定向医学生**，部分省份还有公费农科生。

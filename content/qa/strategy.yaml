@@ -12,7 +12,7 @@ entries:
       - 怎么选大学
       - 新手家长从哪里下手
       - 报志愿有哪些误区和坑
-    keywords: [技巧, 入手, 注意事项]
+    keywords: [填报技巧, 填报误区]
     article: four-steps
     common: true
     answer: |
@@ -65,6 +65,7 @@ entries:
       - 累计人数是什么意思
       - 一分一档表在哪里查
       - 成绩分段表什么时候出
+      - 各分数段人数在哪里看
     keywords: [一分一段, 一分一档, 累计人数]
     article: rank-not-score
     basis: 省级招办的投档录取规则（参照湖北省 2026 年招生问答），各省细则不同
@@ -80,7 +81,7 @@ entries:
       - 同位分是什么意思
       - 今年的分数怎么换算成去年的
       - 我的分相当于往年多少分
-    keywords: [等位分, 等效分, 同位分, 换算]
+    keywords: [等位分, 等效分, 同位分]
     article: rank-not-score
     answer: |
       先查今年的**位次**，再到往年的一分一段表里找这个位次对应的分数，那就是等位分。
@@ -158,7 +159,7 @@ entries:
       - 你们的数据是哪一年的
       - 参考位次是什么
       - 标了保就一定能录取吗
-    keywords: [择木, 参考位次, 录取概率, 推荐]
+    keywords: [择木, 参考位次, 录取概率]
     article: four-steps
     basis: 择木的计算规则，2023、2024 年录取数据
     answer: |
@@ -195,7 +196,7 @@ entries:
       - 去大城市读普通学校值吗
       - 去北上广读一般的还是去西北东北读名校
       - 选城市还是选学校
-    keywords: [城市, 地域, 一线城市, 偏远]
+    keywords: [地域, 一线城市, 偏远]
     article: college-major-city
     answer: |
       学校层次相近时选城市，**差出一个层次时多数情况下选学校**。
@@ -225,7 +226,7 @@ entries:
       - 录取位次波动很大怎么参考
       - 断档是什么意思
       - 去年爆冷的学校能报吗
-    keywords: [大小年, 断档, 爆冷, 波动]
+    keywords: [大小年, 断档, 爆冷]
     article: read-past-lines
     answer: |
       大小年指一所学校的录取位次**一年高、一年低**：头一年分低引来扎堆，第二年就被推高。
@@ -240,7 +241,7 @@ entries:
       - 性价比高的大学怎么找
       - 怎样不浪费分数
       - 低分高就靠谱吗
-    keywords: [捡漏, 性价比, 浪费分]
+    keywords: [捡漏, 浪费分]
     article: read-past-lines
     answer: |
       捡漏**无法预测**，只能在最前面放一两个愿意去的志愿碰运气。
@@ -331,7 +332,7 @@ entries:
       - 高考没考好有什么选择
       - 离本科线差几分
       - 差一分没上本科线
-    keywords: [没过本科线, 线下, 出路]
+    keywords: [没过本科线, 线下]
     article: near-the-line
     answer: |
       最稳妥的是**选一所好专科，以后再考专升本**；也可以评估是否复读。
@@ -374,6 +375,7 @@ entries:
       - 双高计划是什么
       - 专科选学校还是选专业
       - 专科有哪些好专业
+      - 专科什么专业吃香
     keywords: [专科, 双高, 高职]
     article: vocational-routes
     answer: |
@@ -421,7 +423,7 @@ entries:
       - 和爸妈因为志愿吵架了
       - 家里逼我学医我不想
       - 孩子想去的我们不同意
-    keywords: [意见不一致, 父母, 做主]
+    keywords: [意见不一致]
     article: college-major-city
     answer: |
       最后应由**考生本人决定并提交**，读这几年的是考生自己。

@@ -4,7 +4,8 @@ import MiniSearch from "minisearch";
 import { findProvince, PROVINCES } from "@/lib/admission/provinces";
 import { tidy } from "@/lib/input/tidy";
 
-import { createMeasures, type Phrase, phraseOf } from "./overlap";
+import { analyse, createJudge } from "./confidence";
+import { phraseOf } from "./overlap";
 import type { Homophones, QaEntry } from "./qa";
 import { createRespeller } from "./respell";
 import { plainWording } from "./wording";
@@ -31,42 +32,12 @@ export type QaSearch = (
 export const CONFIDENT = 0.58;
 const WORTH_SUGGESTING = 0.48;
 
-/** Fitted on scripts/eval-knowledge/tuning.yaml, then rounded. */
-const WEIGHTS = {
-  relevance: 0.2,
-  covered: 0.25,
-  phrasing: 0.2,
-  subject: 0.2,
-  familiar: 0.15,
-};
-/** Lets the asker's province win over the general answer to the same question. */
-const OWN_PROVINCE = 1.1;
-
 const SHORTLIST = 20;
 const LONGEST_QUESTION = 500;
 
 const NAMED_PROVINCE = new RegExp(
   `(${PROVINCES.map(({ name }) => name).join("|")})(?!大学)`,
 );
-
-function prepare(entry: QaEntry, id: number) {
-  const wordings = [...entry.question.split("？"), ...entry.variants].map(
-    plainWording,
-  );
-  const asks = [...wordings, ...entry.keywords.map(plainWording)].join(" ");
-  const phrasings = wordings.map(phraseOf);
-  return {
-    id,
-    entry,
-    asks,
-    phrasings,
-    // A province's entry gathers several facts, so each of its phrasings is a subject.
-    subjects: entry.provinceCode ? phrasings : phrasings.slice(0, 1),
-    text: phraseOf(`${asks} ${plainWording(entry.answer)}`),
-  };
-}
-
-type Document = ReturnType<typeof prepare>;
 
 /**
  * BM25 draws up a shortlist. Its scores do not tell whether the best entry is any good, so each
@@ -76,17 +47,15 @@ export function createQaSearch(
   entries: readonly QaEntry[],
   homophones: Homophones,
 ): QaSearch {
-  const documents = entries.map(prepare);
-  const { overlap, familiarity } = createMeasures(
-    documents.map(({ text }) => text),
-  );
+  const documents = entries.map(analyse);
+  const judge = createJudge(documents);
   const respell = createRespeller(entries, homophones);
   const index = new MiniSearch({
     fields: ["asks"],
     tokenize: (text) =>
       text.split(" ").flatMap((clause) => [...phraseOf(clause).terms]),
   });
-  index.addAll(documents);
+  index.addAll(documents.map(({ asks }, id) => ({ id, asks })));
 
   function shortlist(wording: string, provinceCode: string | undefined) {
     const hits = index.search(wording).flatMap(({ id, score }) => {
@@ -102,20 +71,6 @@ export function createQaSearch(
     }));
   }
 
-  function fit(asked: Phrase, document: Document, relevance: number): number {
-    const { entry, text, phrasings, subjects } = document;
-    const likeness = (other: Phrase) =>
-      Math.sqrt(overlap(other, asked) * overlap(asked, other));
-    const sum =
-      WEIGHTS.relevance * relevance +
-      WEIGHTS.covered * overlap(asked, text) +
-      WEIGHTS.phrasing * Math.max(...phrasings.map(likeness)) +
-      WEIGHTS.subject *
-        Math.max(...subjects.map((subject) => overlap(subject, asked))) +
-      WEIGHTS.familiar * familiarity(asked);
-    return entry.provinceCode ? sum * OWN_PROVINCE : sum;
-  }
-
   return (question, { provinceCode, limit = 5 } = {}) => {
     const typed = respell(tidy(question).slice(0, LONGEST_QUESTION));
     const named = findProvince(NAMED_PROVINCE.exec(typed)?.[0] ?? "")?.code;
@@ -127,11 +82,11 @@ export function createQaSearch(
         .map((entry) => ({ entry, confidence: WORTH_SUGGESTING }));
     }
 
-    const asked = phraseOf(wording);
+    const fit = judge(wording);
     const fits = shortlist(wording, named ?? provinceCode)
       .map(({ document, relevance }) => ({
         ...document,
-        score: fit(asked, document, relevance),
+        score: fit(document, relevance),
       }))
       .filter(({ score }) => score >= WORTH_SUGGESTING);
     return sortBy(fits, ({ score }) => -score)

@@ -5,7 +5,7 @@ import { PROVINCES } from "@/lib/admission/provinces";
 
 /** The word that the search compares, then what else people say for it. */
 const SYNONYMS: Record<string, string> = {
-  什么: "啥 哪些 哪几个 是什么 什么是 是啥 啥是 啥叫 什么叫 是个啥 啥意思 什么意思 是啥意思 是什么意思 咋回事 怎么回事 是咋回事 是怎么回事",
+  什么: "啥 哪些 哪几个 是什么 什么是 是啥 啥是 啥叫 什么叫 是个啥 啥意思 什么意思 是啥意思 是什么意思 咋回事 怎么回事 是咋回事 是怎么回事 是干嘛 是干啥 是干什么 是个啥东西 是什么东西",
   怎么: "咋 如何 怎样 咋样才",
   怎么样: "咋样 好不好 好吗",
   怎么办: "咋办 咋整 咋弄 咋搞",
@@ -59,6 +59,14 @@ const SYNONYMS: Record<string, string> = {
   外省: "省外 出省",
   前面: "前头 前边",
   后面: "后头 后边",
+  学考: "合格考 学业水平考试",
+  自考: "自学考试",
+  成考: "成人高考",
+  艺考: "艺术类",
+  网站: "网址 官网",
+  公布: "发布",
+  捡漏: "捡个漏 捡到漏",
+  同分: "分一样 分数一样 分数相同 一样的分",
   保底: "兜底 垫底",
   压线: "踩线 擦线 卡线",
   近视: "戴眼镜",
@@ -89,6 +97,7 @@ const KNOWN_WORD = new RegExp(longestFirst.map(escapeRegExp).join("|"), "g");
 export function plainWording(text: string): string {
   return text
     .toLowerCase()
+    .replace(/(20)?2\d年/g, "")
     .replace(KNOWN_WORD, (word) => PLAIN_WORDS.get(word) ?? word)
     .replace(/[^\u4e00-\u9fffa-z0-9+]+/g, " ")
     .trim();

@@ -47,6 +47,9 @@ function formEntry({ code, name, form, reformYear, authority }: Province) {
       "能填几个专业组",
       "志愿填报是什么模式",
       "有没有专业调剂",
+      `志愿是${form.choices}个吗`,
+      // The general advice to accept 调剂 would mislead where there is none.
+      ...(form.unit === "major" ? ["要不要服从调剂"] : []),
     ],
     keywords: ["志愿数量", "几个志愿", "志愿设置"],
     answer: [

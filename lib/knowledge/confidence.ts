@@ -1,0 +1,91 @@
+import { createMeasures, type Phrase, phraseOf } from "./overlap";
+import type { QaEntry } from "./qa";
+import { plainWording } from "./wording";
+
+/** Fitted on scripts/eval-knowledge/tuning.yaml, then rounded. */
+const WEIGHTS = {
+  relevance: 0.2,
+  covered: 0.25,
+  phrasing: 0.2,
+  subject: 0.2,
+  familiar: 0.15,
+};
+/** For each keyword in the question that the entry never mentions. */
+const UNMET_KEYWORD = 0.9;
+/** Lets the asker's province win over the general answer to the same question. */
+const OWN_PROVINCE = 1.1;
+
+/** Nearly every question on our subject has one of these or a keyword. */
+const SCHOOL_WORDS = [..."学校考报录招档科读", "专业", "志愿", "毕业", "分数"];
+
+/** These have dates, scores and rules of their own: 学考什么时候出分 must not get the gaokao's. */
+const OTHER_EXAMS =
+  "学考 中考 艺考 自考 成考 单招 春季高考 专升本 考研 四级 六级 等级考试 教师资格".split(
+    " ",
+  );
+
+export function analyse(entry: QaEntry) {
+  const wordings = [...entry.question.split("？"), ...entry.variants].map(
+    plainWording,
+  );
+  const keywords = entry.keywords.map(plainWording);
+  const asks = [...wordings, ...keywords].join(" ");
+  const text = `${asks} ${plainWording(entry.answer)}`;
+  const phrasings = wordings.map(phraseOf);
+  return {
+    entry,
+    keywords,
+    asks,
+    text,
+    whole: phraseOf(text),
+    phrasings,
+    // A province's entry gathers several facts, so each of its phrasings is a subject.
+    subjects: entry.provinceCode ? phrasings : phrasings.slice(0, 1),
+  };
+}
+
+type Analysed = ReturnType<typeof analyse>;
+
+/** Given a question's plain wording, scores how well an entry fits it: about 1 at best. */
+export function createJudge(documents: readonly Analysed[]) {
+  const { overlap, familiarity } = createMeasures(
+    documents.map(({ whole }) => whole),
+  );
+  const allKeywords = [
+    ...new Set(documents.flatMap(({ keywords }) => keywords)),
+  ];
+
+  return (wording: string) => {
+    const isAsked = (word: string) => wording.includes(word);
+    const keywords = allKeywords.filter(isAsked);
+    const otherExams = OTHER_EXAMS.filter(isAsked);
+    const isAboutSchool = keywords.length > 0 || SCHOOL_WORDS.some(isAsked);
+    const asked = phraseOf(wording);
+    const familiar = familiarity(asked);
+    const likeness = (other: Phrase) =>
+      Math.sqrt(overlap(other, asked) * overlap(asked, other));
+
+    return (
+      { entry, text, whole, phrasings, subjects }: Analysed,
+      relevance: number,
+    ): number => {
+      const isUnmet = (word: string) => !text.includes(word);
+      if (otherExams.some(isUnmet)) return 0;
+
+      const covered = overlap(asked, whole);
+      const fit =
+        WEIGHTS.relevance * relevance +
+        WEIGHTS.covered * covered +
+        WEIGHTS.phrasing * Math.max(...phrasings.map(likeness)) +
+        WEIGHTS.subject *
+          Math.max(...subjects.map((subject) => overlap(subject, asked))) +
+        WEIGHTS.familiar * familiar;
+      // In 信用卡逾期有什么后果, the part that the entry leaves uncovered is the real subject.
+      const onTopic = isAboutSchool ? 1 : covered;
+      const onSubject = UNMET_KEYWORD ** keywords.filter(isUnmet).length;
+      return (
+        fit * onTopic * onSubject * (entry.provinceCode ? OWN_PROVINCE : 1)
+      );
+    };
+  };
+}
