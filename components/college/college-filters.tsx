@@ -37,7 +37,8 @@ export function CollegeFilters({
   count,
 }: CollegeFiltersProps) {
   const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
+  const [sheet, setSheet] = useState<"every" | "place" | null>(null);
+  const close = () => setSheet(null);
   const chosen = countChosen(filter);
 
   const toggle = (facet: Facet, value: string) =>
@@ -53,9 +54,7 @@ export function CollegeFilters({
   );
   const chipsOf = (values: CollegeFilter) => ({
     tags: values.tags.map((tag) => chip("tags", tag, t(`terms.tag.${tag}`))),
-    provinces: values.provinces.map((code) =>
-      chip("provinces", code, provinceOf(code).name),
-    ),
+
     types: values.types.map((type) =>
       chip("types", type, t(`terms.type.${type}`)),
     ),
@@ -75,6 +74,30 @@ export function CollegeFilters({
   });
   const active = chipsOf(filter);
 
+  const places = filter.provinces.map((code) => provinceOf(code).name);
+  const provinceGrid = (
+    <ProvinceGrid
+      multiple
+      selected={filter.provinces}
+      onPress={(code) => toggle("provinces", code)}
+    />
+  );
+  const footer = (whenReset: CollegeFilter) => (
+    <>
+      <Button
+        variant="secondary"
+        label={t("library.filter.reset")}
+        onPress={() => onChange(whenReset)}
+        className="flex-1"
+      />
+      <Button
+        label={t("library.filter.show", { total: count })}
+        onPress={close}
+        className="flex-[2]"
+      />
+    </>
+  );
+
   return (
     <>
       <ChipGroup scroll>
@@ -83,34 +106,35 @@ export function CollegeFilters({
           icon="options-outline"
           label={t("library.filter.title")}
           detail={chosen > 0 ? String(chosen) : undefined}
-          onPress={() => setOpen(true)}
+          onPress={() => setSheet("every")}
         />
-        {active.provinces}
+        <Chip
+          role="button"
+          selected={places.length > 0}
+          label={places[0] ?? t("library.fact.place")}
+          detail={places.length > 1 ? `+${places.length - 1}` : undefined}
+          trailingIcon="chevron-down"
+          onPress={() => setSheet("place")}
+        />
         {active.types}
         {active.ownerships}
         {active.levels}
         {every.tags}
       </ChipGroup>
       <Sheet
+        open={sheet === "place"}
+        onClose={close}
+        title={t("library.filter.place")}
+        footer={footer({ ...filter, provinces: [] })}
+      >
+        {provinceGrid}
+      </Sheet>
+      <Sheet
         tall
-        open={open}
-        onClose={() => setOpen(false)}
+        open={sheet === "every"}
+        onClose={close}
         title={t("library.filter.title")}
-        footer={
-          <>
-            <Button
-              variant="secondary"
-              label={t("library.filter.reset")}
-              onPress={() => onChange(NO_FILTER)}
-              className="flex-1"
-            />
-            <Button
-              label={t("library.filter.show", { total: count })}
-              onPress={() => setOpen(false)}
-              className="flex-[2]"
-            />
-          </>
-        }
+        footer={footer(NO_FILTER)}
       >
         <BottomSheetScrollView>
           <View className="gap-3 overflow-hidden pb-1">
@@ -123,11 +147,7 @@ export function CollegeFilters({
             <Text variant="detail" color="muted">
               {t("library.filter.place")}
             </Text>
-            <ProvinceGrid
-              multiple
-              selected={filter.provinces}
-              onPress={(code) => toggle("provinces", code)}
-            />
+            {provinceGrid}
           </View>
         </BottomSheetScrollView>
       </Sheet>

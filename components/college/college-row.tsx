@@ -48,7 +48,9 @@ export function CollegeRow<Item extends College>({
           <Text variant="label" className="mr-0.5 shrink">
             {college.name}
           </Text>
-          <CollegeTags college={college} />
+          <View className="flex-row gap-1">
+            <CollegeTags college={college} />
+          </View>
         </View>
         <Text variant="caption" color="muted">
           {detail ?? describeCollege(t, college)}

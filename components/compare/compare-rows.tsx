@@ -13,7 +13,7 @@ import type { Verdict } from "@/lib/admission/report/verdict";
 import type { ComparisonRow } from "@/lib/library/comparison";
 
 // Four columns share the screen's width, so nothing scrolls sideways and the labels never leave.
-const LABEL = "w-[19%] min-w-[64px] justify-center py-2 pl-3";
+const LABEL = "w-[19%] min-w-[68px] justify-center py-2 pl-3";
 const CELL = "min-w-0 flex-1 items-center justify-center px-0.5 py-2";
 
 function Note({ text, className }: { text?: string; className?: string }) {
@@ -66,7 +66,7 @@ export function NamesRow({
           <Touchable
             role="button"
             onPress={() => openCollege(college)}
-            className="min-h-11 w-full grow justify-center px-1.5 pt-3"
+            className="min-h-11 w-full grow justify-center px-2 pt-3 max-[359px]:px-1"
           >
             <Text variant="detail" strong className="text-center">
               {college.name}

@@ -4,6 +4,7 @@ import { ScrollView, View } from "react-native";
 
 import { CollegePickerSheet } from "@/components/college/college-picker-sheet";
 import { Page } from "@/components/layout/page";
+import { BandBasis } from "@/components/library/band-basis";
 import { PoolPicker } from "@/components/library/pool-picker";
 import { Button } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
@@ -71,9 +72,12 @@ function Table({
         {records && draw(compareRecords(t, records))}
         <GroupTitle text={t("library.compare.facts")} />
         {draw(compareFacts(t, colleges))}
-        <Text variant="caption" color="muted" className="p-3">
-          {t("library.compare.legend")}
-        </Text>
+        <View className="gap-1 p-3">
+          <BandBasis />
+          <Text variant="caption" color="muted">
+            {t("library.compare.legend")}
+          </Text>
+        </View>
       </ScrollView>
     </>
   );

@@ -6,6 +6,7 @@ import { View } from "react-native";
 
 import { CollegeRow } from "@/components/college/college-row";
 import { Page } from "@/components/layout/page";
+import { BandBasis } from "@/components/library/band-basis";
 import { OutcomePill } from "@/components/library/outcome-pill";
 import { ProfilePrompt } from "@/components/library/profile-prompt";
 import { Card } from "@/components/ui/card";
@@ -36,17 +37,15 @@ function OfferingRow({
   majorName,
 }: Offering & { majorName: string }) {
   const { t } = useTranslation();
-  const line = verdict?.lines[0];
-  if (!verdict || !line) return <CollegeRow college={college} />;
+  if (!verdict) return <CollegeRow college={college} />;
 
-  const through =
-    verdict.name === majorName
-      ? ""
-      : `\n${t("library.major.admittedAs", { name: verdict.name })}`;
+  const details = verdict.lines.map((line) => describePastLine(t, line));
+  if (verdict.name !== majorName)
+    details.push(t("library.major.admittedAs", { name: verdict.name }));
   return (
     <CollegeRow
       college={college}
-      detail={describePastLine(t, line) + through}
+      detail={details.join("\n")}
       aside={<OutcomePill outcome={verdict.outcome} />}
     />
   );
@@ -98,12 +97,15 @@ function MajorPage({ major }: { major: MajorDetail }) {
       >
         {all.length > 0 && (
           <>
-            <Text variant="detail" color="muted" className="-mt-1.5">
-              {t(`library.major.${order}`, {
-                total: all.length,
-                province: pool && provinceOf(pool.provinceCode).name,
-              })}
-            </Text>
+            <View className="-mt-1.5">
+              <Text variant="caption" color="muted">
+                {t(`library.major.${order}`, {
+                  total: all.length,
+                  province: pool && provinceOf(pool.provinceCode).name,
+                })}
+              </Text>
+              <BandBasis />
+            </View>
             <ProfilePrompt />
           </>
         )}

@@ -47,7 +47,7 @@ export function hardestMajorIn(
 }
 
 /** 23,638, 前 331 or 约 8,200: a rank that is only a limit or an estimate says so. */
-export function describeRank(
+export function describeMinRank(
   t: Translate,
   { minRank, rankBound, rankKind }: Line,
 ): string {
@@ -60,7 +60,7 @@ export function describeRank(
 }
 
 /** Shanghai publishes every line from 580 up as 580. */
-export function describeScore({ minScore, rankKind }: Line): string {
+export function describeMinScore({ minScore, rankKind }: Line): string {
   return rankKind === "ceiling" ? `≥${minScore}` : String(minScore);
 }
 

@@ -7,8 +7,8 @@ import type { Translate } from "@/lib/i18n";
 import { placeOf } from "./college-facts";
 import {
   type CollegeRecord,
-  describeRank,
-  describeScore,
+  describeMinRank,
+  describeMinScore,
   hardestMajorIn,
   mainLineIn,
   ordinaryProgrammes,
@@ -73,9 +73,11 @@ export function compareFacts(
     ),
     toRow(
       t("library.fact.disciplines"),
-      // Disciplines are awarded to the whole college, so a campus has no count of its own.
-      colleges.map(({ firstClassDisciplines: { length }, parentId }) =>
-        parentId ? undefined : { text: String(length), size: length },
+      // A campus has no list of its own, and 北大 and 清华 choose theirs: neither has "0".
+      colleges.map(({ firstClassDisciplines: { length }, tags }) =>
+        length === 0 && tags.includes("dfc")
+          ? { text: t("library.lines.notHeld") }
+          : { text: String(length), size: length },
       ),
     ),
     row(t("library.fact.type"), ({ type }) => t(`terms.type.${type}`)),
@@ -94,38 +96,43 @@ function compareYear(
 ): ComparisonRow[] {
   const lines = records.map((record) => mainLineIn(record, year));
   const track = lines.find(Boolean)?.track;
-  const when = track ? `${year} ${t(`terms.track.${track}`)}` : String(year);
-  // The higher score is the better rank, even where a rank is only a limit.
+  const trackName = track && t(`terms.track.${track}`);
+
   const values = (describe: (line: CollegeLine) => Value) =>
     lines.map((line) => line && describe(line));
   return [
     toRow(
-      t("terms.score"),
+      `${year} ${t("terms.score")}`,
       values((line) => ({
-        text: describeScore(line),
+        text: describeMinScore(line),
         note: t(`terms.figure.${line.figure}`),
         size: line.minScore,
       })),
-      when,
+      trackName,
     ),
     toRow(
-      t("terms.rank"),
+      `${year} ${t("terms.rank")}`,
       values((line) => ({
-        text: describeRank(t, line),
+        text: describeMinRank(t, line),
+        // The higher score is the better rank, even where a rank is only a limit.
+
         size: line.rankKind === "none" ? undefined : line.minScore,
       })),
-      when,
+      trackName,
     ),
   ];
 }
 
-function tuitionOf(record: CollegeRecord): Value | undefined {
+function tuitionOf(t: Translate, record: CollegeRecord): Value | undefined {
   const fees = ordinaryProgrammes(record).flatMap(
     ({ tuition }) => tuition ?? [],
   );
   if (fees.length === 0) return undefined;
-  const ends = new Set([Math.min(...fees), Math.max(...fees)]);
-  return { text: [...ends].map(formatCount).join("–") };
+  const [lowest, highest] = [Math.min(...fees), Math.max(...fees)];
+  return {
+    text: formatCount(lowest),
+    note: highest > lowest ? t("library.fact.upTo", { highest }) : undefined,
+  };
 }
 
 export function compareRecords(
@@ -158,7 +165,7 @@ export function compareRecords(
     ),
     toRow(
       t("library.fact.tuition"),
-      records.map(tuitionOf),
+      records.map((record) => tuitionOf(t, record)),
       planYear ? t("library.fact.planYear", { year: planYear }) : undefined,
     ),
   ];

@@ -23,9 +23,9 @@ const OWNERSHIPS: Record<Ownership, string> = {
   jointVenture: "合作办学的",
 };
 const PROGRAMMES: Record<EliteTag, string> = {
-  "985": "“985 工程”",
-  "211": "“211 工程”",
-  dfc: "“双一流”建设",
+  "985": "「985 工程」",
+  "211": "「211 工程」",
+  dfc: "「双一流」",
 };
 const TYPES: Record<CollegeType, string> = {
   comprehensive: "综合类",
@@ -54,8 +54,8 @@ function describeStanding(
 ): string {
   if (tags.length === 0) return "";
   const count = firstClassDisciplines.length;
-  const disciplines = count > 0 ? `，有 ${count} 个“双一流”建设学科` : "";
-  return `${parent?.name ?? "学校"}入选${tags.map((tag) => PROGRAMMES[tag]).join("、")}${disciplines}。`;
+  const disciplines = count > 0 ? `，有 ${count} 个一流建设学科` : "";
+  return `${parent?.name ?? "学校"}是${tags.map((tag) => PROGRAMMES[tag]).join("")}建设高校${disciplines}。`;
 }
 
 function describeMajors(majors: readonly Pick<Major, "discipline">[]): string {
@@ -67,7 +67,7 @@ function describeMajors(majors: readonly Pick<Major, "discipline">[]): string {
   const shares = largest
     .map(([discipline, count]) => `${discipline} ${count} 个`)
     .join("、");
-  return `招生数据中收录了 ${majors.length} 个本科专业，其中${shares}。`;
+  return `招生数据涉及普通本科目录中的 ${majors.length} 个专业${largest.length > 1 ? `，其中${shares}` : ""}。`;
 }
 
 /** A paragraph that says only what the data holds. Like all content, it is Chinese in either language. */

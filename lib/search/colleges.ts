@@ -62,9 +62,9 @@ const CONTRACTIONS = new Map([
 export function byProminence<Item extends College>(
   colleges: readonly Item[],
 ): Item[] {
-  return sortBy(colleges, ({ tags, level, ownership, name }) => {
+  return sortBy(colleges, ({ tags, level, ownership, name, parentId }) => {
     const elite = ELITE_TAGS.findIndex((tag) => tags.includes(tag));
-    if (elite >= 0) return elite;
+    if (elite >= 0) return elite * 10 + (parentId ? 1 : 0);
     return (
       (level === "vocational" ? 200 : 100) +
       (ownership === "private" ? 10 : 0) +

@@ -33,24 +33,28 @@ const WORD =
 /** No major is named 师范, but it is what people type for these. */
 const TEACHING = /教育学?$/;
 
+/** A T in the code marks a special major, which far fewer colleges teach. */
+export function commonFirst<Item extends { code: string }>(
+  majors: readonly Item[],
+): Item[] {
+  return sortBy(majors, ({ code }) => code.includes("T"));
+}
+
 /** The search of the major catalogue. A code, category or discipline lists the majors under it. */
 export function createMajorSearch<Item extends SearchableMajor>(
   majors: readonly Item[],
 ): NameSearch<Item> {
-  // A T in the code marks a special major, which far fewer colleges teach.
-  const entries = sortBy(majors, ({ code }) => code.includes("T")).map(
-    (item) => ({
-      item,
-      key: nameKey(item.name),
-      formerKeys: [],
-      labels: [
-        item.category,
-        item.discipline,
-        item.code.toLowerCase(),
-        ...(TEACHING.test(item.name) ? ["师范"] : []),
-      ],
-    }),
-  );
+  const entries = commonFirst(majors).map((item) => ({
+    item,
+    key: nameKey(item.name),
+    formerKeys: [],
+    labels: [
+      item.category,
+      item.discipline,
+      item.code.toLowerCase(),
+      ...(TEACHING.test(item.name) ? ["师范"] : []),
+    ],
+  }));
 
   const fullNames = entries.map(({ key, item }) => [key, item] as const);
   const byFullName = new Map(fullNames.map(([key, item]) => [key, [item]]));

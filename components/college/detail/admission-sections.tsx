@@ -77,11 +77,11 @@ export function AdmissionSections({ college }: { college: College }) {
     profile && admissions.data
       ? {
           verdict: judgeCollege(admissions.data, profile, college),
-          standing: standingOf(admissions.data.scale, profile),
+          rank: standingOf(admissions.data.scale, profile).rank,
         }
       : undefined;
   // The candidate is drawn on the chart only where the verdict could compare ranks too.
-  const rank = judged?.verdict.item?.ratio ? judged.standing.rank : null;
+  const rank = judged?.verdict.item?.ratio ? judged.rank : null;
   const ownScores = useLocalQuery(
     ["scores-of-rank", pool, rank],
     pool && rank !== null ? (db) => scoresOfRank(db, pool, rank) : null,
@@ -92,7 +92,7 @@ export function AdmissionSections({ college }: { college: College }) {
       {profile && (
         <Section title={t("library.chances")} className="mt-2">
           <Loaded query={{ ...admissions, data: judged }}>
-            {(found) => <VerdictCard {...found} score={profile.score} />}
+            {(found) => <VerdictCard {...found} />}
           </Loaded>
         </Section>
       )}

@@ -5,8 +5,8 @@ import { Text } from "@/components/ui/text";
 import type { Line } from "@/lib/admission/lines";
 import {
   describeFigure,
-  describeRank,
-  describeScore,
+  describeMinRank,
+  describeMinScore,
 } from "@/lib/library/college-record";
 
 /** Who was admitted and what the figure is on the left; the score and rank on the right. */
@@ -35,10 +35,10 @@ export function LineRow({
       </View>
       <View className="items-end">
         <Text variant="label" color="blue">
-          {t("terms.scoreValue", { score: describeScore(line) })}
+          {t("terms.scoreValue", { score: describeMinScore(line) })}
         </Text>
         <Text variant="caption" color="muted">
-          {t("terms.rank")} {describeRank(t, line)}
+          {t("terms.rank")} {describeMinRank(t, line)}
         </Text>
       </View>
     </View>

@@ -13,8 +13,8 @@ import { DATA_YEARS } from "@/lib/admission/years";
 import { joinFacts, MISSING } from "@/lib/format";
 import {
   type CollegeRecord,
-  describeRank,
-  describeScore,
+  describeMinRank,
+  describeMinScore,
   mainLineIn,
 } from "@/lib/library/college-record";
 
@@ -29,11 +29,13 @@ function YearFigure({ year, line }: { year: number; line?: CollegeLine }) {
         {year} {line && t(`terms.track.${line.track}`)}
       </Text>
       <Text variant="title" color={line ? "blue" : "muted"}>
-        {line ? t("terms.scoreValue", { score: describeScore(line) }) : MISSING}
+        {line
+          ? t("terms.scoreValue", { score: describeMinScore(line) })
+          : MISSING}
       </Text>
       {line && (
         <Text variant="detail">
-          {t("terms.rank")} {describeRank(t, line)}
+          {t("terms.rank")} {describeMinRank(t, line)}
         </Text>
       )}
       <Text variant="caption" color="muted">

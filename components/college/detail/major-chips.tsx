@@ -9,6 +9,7 @@ import { openMajor } from "@/components/major/major-row";
 import { Card } from "@/components/ui/card";
 import { Chip, ChipGroup } from "@/components/ui/chip";
 import type { Major } from "@/lib/admission/major";
+import { commonFirst } from "@/lib/search/majors";
 
 const FOLDED_COUNT = 8;
 
@@ -17,7 +18,7 @@ export function MajorChips({ majors }: { majors: readonly Major[] }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const ordered = sortBy(
-    groupBy(majors, "discipline"),
+    groupBy(commonFirst(majors), "discipline"),
     (members) => -members.length,
   ).flat();
   const shown = groupBy(

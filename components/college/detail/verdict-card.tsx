@@ -1,36 +1,33 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { BandBasis } from "@/components/library/band-basis";
 import { ReasonLine } from "@/components/report/college-card";
 import { MajorList } from "@/components/report/major-list";
 import { RankBar } from "@/components/report/rank-bar";
 import { Card } from "@/components/ui/card";
-import { Notice } from "@/components/ui/notice";
 import { Term } from "@/components/ui/term";
 import { Text } from "@/components/ui/text";
 import { BAND_TONES } from "@/constants/theme";
 import {
   describeNotice,
   describeOdds,
-  describeRankSource,
   describeVerdict,
 } from "@/lib/admission/report/describe";
 import type { Verdict } from "@/lib/admission/report/verdict";
-import type { Standing } from "@/lib/admission/standing";
 import { joinFacts } from "@/lib/format";
 import { describeOutcome } from "@/lib/library/outcome";
 
 interface VerdictCardProps {
   verdict: Verdict;
-  score: number;
-  standing: Standing;
+  rank: number | null;
 }
 
 /** The college's band for the profile, by the report's own rules. */
-export function VerdictCard({ verdict, score, standing }: VerdictCardProps) {
+export function VerdictCard({ verdict, rank }: VerdictCardProps) {
   const { t } = useTranslation();
   const { item, outcome, notices } = verdict;
-  const { rank } = standing;
+
   const tone = item?.band ? BAND_TONES[item.band] : "grey";
 
   return (
@@ -48,26 +45,20 @@ export function VerdictCard({ verdict, score, standing }: VerdictCardProps) {
           </View>
         </View>
         <Text>{describeVerdict(t, verdict)}</Text>
-        {item && item.ratio !== null && rank !== null && (
+        {item?.band && item.ratio !== null && rank !== null && (
           <RankBar rank={rank} lines={item.lines} tone={tone} />
         )}
         {item?.reasons.map((reason, index) => (
           <ReasonLine key={index} reason={reason} />
         ))}
-        <Text variant="caption" color="muted">
-          {joinFacts(
-            t("terms.scoreValue", { score }),
-            rank !== null && t("terms.rankValue", { rank }),
-            describeRankSource(t, standing),
-          )}
-        </Text>
-        {notices.map((notice) => (
-          <Notice
-            key={notice.kind}
-            kind="note"
-            text={describeNotice(t, notice)}
-          />
-        ))}
+        <View className="mt-1 gap-1">
+          <BandBasis />
+          {notices.map((notice) => (
+            <Text key={notice.kind} variant="caption" color="muted">
+              {describeNotice(t, notice)}
+            </Text>
+          ))}
+        </View>
       </View>
       {item && item.majors.length > 0 && <MajorList majors={item.majors} />}
     </Card>
