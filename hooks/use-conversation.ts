@@ -86,8 +86,9 @@ export function useConversation(id: string, { record, collegeName }: Origin) {
   });
 
   const saveAi = useLocalMutation(LIST_KEY, (db, changed: Turn) => {
-    show(
-      shown().map((turn) =>
+    // An answer may end after the user has left the chat and come back, so every visit is told.
+    queries.setQueriesData<Turn[]>({ queryKey: ["turns", id] }, (held) =>
+      held?.map((turn) =>
         turn.position === changed.position ? changed : turn,
       ),
     );

@@ -1,11 +1,17 @@
 import { createPersistedStore } from "./persisted";
 
-/** Whether the user has accepted the note on what the AI features send. */
+const DECLINED = {
+  /** Whether the user has accepted the note on what the AI features send. */
+  granted: false,
+  /** Whether the chat sends each new question without a further tap. */
+  alwaysAsks: false,
+};
+
 export const useAiConsent = createPersistedStore(
   "ai-consent",
-  { granted: false },
+  DECLINED,
   (set) => ({
     grant: () => set({ granted: true }),
-    withdraw: () => set({ granted: false }),
+    withdraw: () => set(DECLINED),
   }),
 );

@@ -21,11 +21,13 @@ export function AssistantScreen() {
     question,
     collegeId,
     reportId,
+    ai,
   } = useLocalSearchParams<{
     id?: string;
     question?: string;
     collegeId?: string;
     reportId?: string;
+    ai?: string;
   }>();
   const [showsHistory, setShowsHistory] = useState(false);
   const college = useCollege(collegeId);
@@ -66,6 +68,7 @@ export function AssistantScreen() {
             collegeName: college.data?.name,
           }}
           question={question?.trim()}
+          asksAi={ai === "1"}
           actions={actions}
         />
       )}

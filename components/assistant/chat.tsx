@@ -2,11 +2,14 @@ import { type ReactNode, useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
+import { AiSwitch } from "@/components/ai/ai-switch";
+import { useAiChat } from "@/components/ai/use-ai-chat";
 import { Page } from "@/components/layout/page";
 import { Loaded, Loading } from "@/components/ui/states";
 import { type Origin, useConversation } from "@/hooks/use-conversation";
 import { MAX_QUESTION_LENGTH } from "@/lib/assistant/limits";
 import { startersFor } from "@/lib/assistant/starters";
+import { useAiConsent } from "@/store/ai-consent";
 import { useChatDraft } from "@/store/chat-draft";
 
 import { Composer } from "./composer";
@@ -20,12 +23,18 @@ interface ChatProps {
   origin: Origin;
   /** Asked as soon as the chat opens. */
   question?: string;
+  /** Puts that question to the AI as well. */
+  asksAi?: boolean;
   actions: ReactNode;
 }
 
-export function Chat({ id, origin, question, actions }: ChatProps) {
+export function Chat({ id, origin, question, asksAi, actions }: ChatProps) {
   const { t } = useTranslation();
-  const { setting, turns, ask, loadEarlier } = useConversation(id, origin);
+  const { setting, turns, ask, loadEarlier, saveAi } = useConversation(
+    id,
+    origin,
+  );
+  const ai = useAiChat({ setting, saveAi }, origin.collegeName);
 
   function send(text: string, onSaved?: () => void) {
     if (ask.isPending || !turns.isSuccess) return;
@@ -33,6 +42,7 @@ export function Chat({ id, origin, question, actions }: ChatProps) {
     ask.mutate(text, {
       onSuccess(turn) {
         onSaved?.();
+        if (asksAi || useAiConsent.getState().alwaysAsks) ai.ask(turn);
         if (turn.position === 1)
           openConversation({ id, reportId: origin.record?.id ?? null });
       },
@@ -54,7 +64,12 @@ export function Chat({ id, origin, question, actions }: ChatProps) {
       title={t("assistant.title")}
       actions={actions}
       scroll={false}
-      footer={<Composer onSend={send} />}
+      footer={
+        <>
+          <AiSwitch onChange={ai.setAlwaysAsks} />
+          <Composer onSend={send} />
+        </>
+      }
     >
       <Loaded query={turns}>
         {(shown) => {
@@ -69,6 +84,7 @@ export function Chat({ id, origin, question, actions }: ChatProps) {
                   <TurnView
                     turn={turn}
                     onSend={turn === shown.at(-1) ? send : undefined}
+                    onAskAi={ai.ask}
                   />
                 )}
               </TurnList>
@@ -84,6 +100,7 @@ export function Chat({ id, origin, question, actions }: ChatProps) {
           );
         }}
       </Loaded>
+      {ai.consentNote}
     </Page>
   );
 }

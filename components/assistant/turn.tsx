@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { AiTurn } from "@/components/ai/ai-turn";
 import { IconButton } from "@/components/ui/button";
 import { Card, Divider } from "@/components/ui/card";
 import { Logo } from "@/components/ui/logo";
@@ -20,9 +21,10 @@ interface TurnViewProps {
   turn: Turn;
   /** Given to the newest turn, the only one that can be replied to or corrected. */
   onSend?: (text: string) => void;
+  onAskAi: (turn: Turn) => void;
 }
 
-export function TurnView({ turn, onSend }: TurnViewProps) {
+export function TurnView({ turn, onSend, onAskAi }: TurnViewProps) {
   const { t } = useTranslation();
   const { answer } = turn;
   const premises = premisesOf(answer.question);
@@ -70,6 +72,7 @@ export function TurnView({ turn, onSend }: TurnViewProps) {
         )}
       </Card>
 
+      <AiTurn turn={turn} isNewest={onSend !== undefined} onAsk={onAskAi} />
       {answer.cards.map((card, index) => (
         <AnswerCard key={index} card={card} />
       ))}

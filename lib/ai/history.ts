@@ -1,3 +1,4 @@
+import { MAX_QUESTION_LENGTH } from "@/lib/assistant/limits";
 import type { Intent } from "@/lib/assistant/question";
 
 import type { AiAnswer } from "./answer";
@@ -11,11 +12,43 @@ export interface AiReply extends AiAnswer {
     "done" | "stopped" | "needsNetwork" | "budgetSpent" | "purchaseRefused";
   /** Whether the question is known to have reached the server. */
   wasSent: boolean;
+  /** The question as it was put to the AI. */
+  question?: string;
+  /** Set when the AI answered without some earlier turns, because they were never sent. */
+  missesTurns?: boolean;
 }
 
 /** The device answers these alone: despair needs the helpline, not a model, and the rest are not our job. */
 export function staysOnDevice(intent: Intent): boolean {
   return ["crisis", "distress", "offTopic", "smallTalk"].includes(intent);
+}
+
+/** A chat that was opened from a college starts about that college, which the AI has to be told. */
+export function questionFor(
+  {
+    text,
+    position,
+    ai,
+  }: { text: string; position: number; ai: AiReply | null },
+  collegeName?: string,
+): string {
+  if (ai?.question) return ai.question;
+  const question =
+    collegeName && position === 1 && !text.includes(collegeName)
+      ? `${collegeName}：${text}`
+      : text;
+  return question.length > MAX_QUESTION_LENGTH ? text : question;
+}
+
+/** A second try that brings no text does not wipe out the first one's. */
+export function afterRetry(earlier: AiReply | null, latest: AiReply): AiReply {
+  if (!earlier || latest.text !== "" || latest.outcome === "done")
+    return latest;
+  return {
+    ...earlier,
+    outcome: latest.outcome,
+    wasSent: earlier.wasSent || latest.wasSent,
+  };
 }
 
 /** The earlier turns that a request may carry: only those that the AI has already been sent. */
@@ -27,7 +60,7 @@ export function historyOf(
       ai?.wasSent
         ? [
             {
-              question: text,
+              question: ai.question ?? text,
               answer: ai.text.slice(0, MAX_HISTORY_ANSWER_LENGTH),
             },
           ]
