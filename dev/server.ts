@@ -2,7 +2,6 @@ import { createModel } from "@/server/ai/model";
 import { modelSettings } from "@/server/ai/settings";
 import { parseSettings, readSettings } from "@/server/settings";
 import { type RunningServer, startServer } from "@/server/start";
-import { z } from "zod";
 
 import { SAMPLE_COLLEGE, TEST_LOGIN } from "./sample-circle";
 import { createDatabaseIfMissing } from "./server/create-database";
@@ -29,7 +28,7 @@ export async function startDevServer(): Promise<RunningServer> {
     mail: printedMail,
     sms: printedSms,
     model: process.env.AI_BASE_URL
-      ? createModel(parseSettings(z.object(modelSettings), process.env))
+      ? createModel(parseSettings(modelSettings, process.env))
       : scriptedModel,
     stores: devStores,
   });

@@ -38,7 +38,7 @@ const serverSettings = storageSettings.extend({
   CORS_ORIGINS: list.default([]),
   REQUIRE_MOBILE: z.stringbool().default(true),
   BLOCKED_WORDS: list.default([]),
-  ...aiSettings,
+  ...aiSettings.shape,
   SMS_PER_DAY: z.coerce.number().int().positive().default(5000),
 });
 
@@ -47,7 +47,7 @@ const providerSettings = z.object({
   MAIL_FROM: z.email(),
   SMS_GATEWAY_URL: z.url({ protocol: /^https?$/ }),
   SMS_GATEWAY_TOKEN: z.string(),
-  ...modelSettings,
+  ...modelSettings.shape,
 });
 
 export type Settings = z.output<typeof serverSettings>;

@@ -7,6 +7,7 @@ import { staysOnDevice } from "@/lib/ai/history";
 import type { Answer, Card } from "@/lib/assistant/answer";
 import type { Context } from "@/lib/assistant/context";
 import { answerToText } from "@/lib/assistant/plain-text";
+import type { Question } from "@/lib/assistant/question";
 
 import type { Briefing } from "./converse";
 import { createEvidence, scopeOf } from "./evidence";
@@ -61,6 +62,15 @@ export async function briefOnQuestion(
   );
   for (const { question } of [...request.history, request])
     evidence.addTyped(question);
+  // The candidate, and nothing of the colleges or majors under discussion.
+  const bare: Question = {
+    ...local.question,
+    aspect: undefined,
+    colleges: [],
+    fields: [],
+    years: [],
+    ambiguities: [],
+  };
   let cards: Card[] = [];
   let cardsSent = 0;
   let lookUps = 0;
@@ -73,17 +83,7 @@ export async function briefOnQuestion(
 
   const lookUp: LookUp = async (words, pose) => {
     if (++lookUps > MAX_LOOK_UPS) return "查询次数已用完，请根据已有资料作答。";
-    // A tool knows the candidate, and nothing of the colleges or majors under discussion.
-    const known: Context = {
-      ...context,
-      previous: {
-        ...local.question,
-        colleges: [],
-        fields: [],
-        years: [],
-        ambiguities: [],
-      },
-    };
+    const known: Context = { ...context, previous: bare };
     const understood = await assistant.understand(
       words.filter(Boolean).join("，"),
       known,
@@ -96,13 +96,19 @@ export async function briefOnQuestion(
     );
   };
 
+  // An answer often sets its figures beside the candidate's rank, the control lines or the last answer's.
+  const asides: (Question | undefined)[] = [
+    { ...bare, intent: "rank" },
+    { ...bare, intent: "controlLine" },
+    context.previous,
+  ];
+  for (const aside of asides)
+    if (aside)
+      evidence.addAnswer({
+        ...(await assistant.answer(aside, context)),
+        text: "",
+      });
   const material = adopt(local);
-  // A follow-up often sets its answer beside the last one's figures.
-  if (context.previous)
-    evidence.addAnswer({
-      ...(await assistant.answer(context.previous, context)),
-      text: "",
-    });
 
   return {
     system: askPrompt(context.today, material),

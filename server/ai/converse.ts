@@ -8,11 +8,10 @@ import {
 
 import { type AiEvent, STEPS } from "@/lib/ai/answer";
 import type { Card } from "@/lib/assistant/answer";
-import type { ServerDeps } from "@/server/context";
 
 import { createGuard, type Evidence } from "./guard/guard";
 import type { Scope } from "./guard/scope";
-import { ModelFailure } from "./model";
+import { type ModelDeps, ModelFailure } from "./model";
 
 /** All that one guarded answer needs. */
 export interface Briefing {
@@ -25,9 +24,7 @@ export interface Briefing {
   takeCards?: () => Card[];
 }
 
-type Deps = Pick<ServerDeps, "model" | "settings">;
-
-/** Model calls for one answer. The last is offered no tool, so it has to write. */
+/** Model calls for one answer. The last may call no tool, so it has to write. */
 export const MAX_STEPS = 4;
 /** While the model works and has no sentence to show, the app hears from us this often. */
 const HEARTBEAT_MS = 1500;
@@ -36,7 +33,7 @@ const LONGEST_ANSWER_MS = 180_000;
 const TOOLS_REFUSED = [400, 404, 422];
 
 async function* attempt(
-  { model, settings }: Deps,
+  { model, settings }: ModelDeps,
   briefing: Briefing,
   signal: AbortSignal,
 ): AsyncGenerator<AiEvent> {
@@ -119,7 +116,7 @@ function refusesTools(error: unknown): boolean {
 
 /** Calls the model, and gives out only what has passed the guard. */
 export async function* converse(
-  deps: Deps,
+  deps: ModelDeps,
   briefing: Briefing,
   signal: AbortSignal,
 ): AsyncGenerator<AiEvent> {

@@ -9,10 +9,9 @@ import { z } from "zod";
 
 import type { EssayGrade, EssayRequest } from "@/api/contract/ai";
 import { countWords, EXAMS, type ExamType } from "@/lib/study/essay";
-import type { ServerDeps } from "@/server/context";
 
 import { disarm } from "./guard/markdown";
-import { ModelFailure } from "./model";
+import { type ModelDeps, ModelFailure } from "./model";
 
 const EXAM_NAMES: Record<ExamType, string> = {
   cet4: "大学英语四级",
@@ -46,7 +45,7 @@ ${bands.join("\n")}
 }
 
 export async function gradeWithModel(
-  { model, settings }: Pick<ServerDeps, "model" | "settings">,
+  { model, settings }: ModelDeps,
   { examType, prompt, text }: EssayRequest,
   signal: AbortSignal,
 ): Promise<EssayGrade> {

@@ -30,12 +30,11 @@ export function scopeOf({
   };
 }
 
-/** A figure that our own text gives and no card does: a college's odds, or a rule's number. */
+/** A figure that our own text gives and no card does: the span of a college's fees, or a rule's number. */
 function factOfOwnText({ figure: { kind, value }, scope }: Claim): Fact {
   const [collegeId] = scope.colleges.flat();
-  const year =
-    scope.years === "any" || kind === "share" ? undefined : scope.years[0];
-  if (collegeId && scope.owners.includes("college"))
+  const year = scope.years === "any" ? undefined : scope.years[0];
+  if (collegeId && String(scope.owners) === "college")
     return {
       owner: "college",
       kind,
@@ -43,6 +42,7 @@ function factOfOwnText({ figure: { kind, value }, scope }: Claim): Fact {
       collegeId,
       year,
       major: scope.majors?.[0],
+      plan: scope.plan,
     };
   return { owner: "general", kind, value };
 }
@@ -69,8 +69,7 @@ export function createEvidence(
       // A figure that a card holds is never added again, so a misreading cannot hand it to another owner.
       const isKnown = ({ figure }: Claim) =>
         facts.some(
-          ({ value, kind, owner }) =>
-            value === figure.value && kind !== "share" && owner !== "general",
+          ({ value, owner }) => value === figure.value && owner !== "general",
         );
       const fresh = read.claims.filter(
         (claim) =>

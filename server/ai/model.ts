@@ -4,13 +4,16 @@ import type { z } from "zod";
 
 import { Refusal } from "@/server/refusal";
 
-import type { modelSettings } from "./settings";
+import type { aiSettings, modelSettings } from "./settings";
 
 export type Model = ReturnType<typeof wrapLanguageModel>;
 
-export function createModel(
-  settings: z.output<z.ZodObject<typeof modelSettings>>,
-): Model {
+export interface ModelDeps {
+  model: Model;
+  settings: z.output<typeof aiSettings>;
+}
+
+export function createModel(settings: z.output<typeof modelSettings>): Model {
   const endpoint = createOpenAICompatible({
     name: "endpoint",
     baseURL: settings.AI_BASE_URL,

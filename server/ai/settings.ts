@@ -3,7 +3,7 @@ import { z } from "zod";
 const count = z.coerce.number().int().positive();
 
 /** What the AI routes need, whichever model answers. */
-export const aiSettings = {
+export const aiSettings = z.object({
   REFERENCE_DB: z.string().default("assets/data/reference.db"),
   AI_TOOLS: z.stringbool().default(true),
   AI_MAX_OUTPUT_TOKENS: count.default(1500),
@@ -13,10 +13,10 @@ export const aiSettings = {
   AI_PRO_SHARE: z.coerce.number().min(0).max(0.8).default(0.3),
   AI_CALLS_PER_CALLER: count.default(60),
   AI_CALLS_PER_PRO: count.default(200),
-};
+});
 
-export const modelSettings = {
+export const modelSettings = z.object({
   AI_BASE_URL: z.url({ protocol: /^https?$/ }),
   AI_MODEL: z.string(),
   AI_API_KEY: z.string().optional(),
-};
+});

@@ -36,6 +36,8 @@ const SUFFICES =
   /^(?:左右|以上)?(?:[就即便][够能可行有]|的(?:分数|投档|录取)?线|的门槛)/;
 const FALLS_SHORT = /^(?:是|还|可能|恐怕|肯定|远远)*(?:不太?够|差|有点悬|很难)/;
 const IS_COMPARED = /(?:高于|低于|不止)$/;
+/** 你比2024年的601分低. */
+const A_YEARS_LINE = /[比于离]20\d\d年的$/;
 const DENIES = /(?:不是|并非|别被|别信|不要[相轻]?信|所谓的?)["“]?$/;
 /** A figure that opens its clause and acts, as in 500分报郑大…, is somebody's score. */
 const OPENS_CLAUSE =
@@ -119,7 +121,10 @@ function ownersOf({
 }: Claim): readonly Owner[] {
   if (DENIES.test(lead)) return ["candidate"];
   const isLine =
-    figure.kind === "share" || DEMANDS.test(lead) || SUFFICES.test(rest);
+    figure.kind === "share" ||
+    DEMANDS.test(lead) ||
+    SUFFICES.test(rest) ||
+    (scope.colleges.length > 0 && A_YEARS_LINE.test(lead));
   if (isLine && !scope.owners.includes("controlLine")) return ["college"];
   const fallsShort =
     FALLS_SHORT.test(rest) && !near.some(({ type }) => type === "line");

@@ -6,7 +6,7 @@ import type { Vocabulary } from "./mentions";
 import { toPlain } from "./plain";
 import { promisesAdmission } from "./promises";
 import { isMisplaced } from "./relations";
-import type { Scope } from "./scope";
+import { carryOver, type Scope } from "./scope";
 import { createSentenceSplitter } from "./sentences";
 import { isSupported } from "./support";
 
@@ -55,11 +55,12 @@ export function createGuard(evidence: Evidence, opening: Scope) {
       ];
     }
     if (read.scope.colleges !== scope.colleges) isCollegeHidden = false;
-    // 今年 ends with its sentence, unless that is a heading.
-    scope =
-      read.scope.isYearRelative && /[。!?]$/.test(plain)
-        ? { ...read.scope, years: scope.years, isYearRelative: false }
-        : read.scope;
+    const hasFigures = read.claims.length > 0;
+    scope = carryOver(scope, read.scope, {
+      isHeading: !hasFigures && !/[。!]$/.test(plain),
+      hasFigures,
+      endsLine: text.endsWith("\n"),
+    });
     return text ? [{ type: "text", text }] : [];
   }
 

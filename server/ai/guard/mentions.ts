@@ -1,4 +1,4 @@
-import { PROVINCES } from "@/lib/admission/provinces";
+import { findProvince, PROVINCES } from "@/lib/admission/provinces";
 import { readNumeral } from "@/lib/assistant/understand/numerals";
 
 import type { Stream } from "./fact";
@@ -67,7 +67,7 @@ const YEAR = new RegExp(
 
 const PROVINCE_NAMES = PROVINCES.map(({ name }) => name).join("|");
 const STREAM = "理科|理工类?|物理[类组]?|文科|文史类?|历史[类组]?";
-const ABOUT_ADMISSION = String.raw`的?(?:考生|招生|录取|最低|投档|分数|位次|高考|[是为:\d□])`;
+const ABOUT_ADMISSION = String.raw`的?(?:考生|招生|录取|最低|投档|分数|位次|高考|[一二]本|[本专]科[一二]?[批线]|[专院][业校]最低|[去今前]年|[是为:\d])`;
 /** Where candidates come from, as opposed to where a college stands. */
 const PROVINCE = new RegExp(
   `(?<!位于|地处|坐落[于在])(?:${PROVINCE_NAMES})(?=[省市]?(?:${STREAM}|综合|${ABOUT_ADMISSION}))`,
@@ -108,6 +108,14 @@ export function readTokens(sentence: string, vocabulary: Vocabulary): Token[] {
         type: "college",
         ...found,
       })),
+    reader(PROVINCE, (name) => ({
+      type: "province",
+      code: findProvince(name)?.code ?? "",
+    })),
+    reader(STREAM_SAID, (written) => ({
+      type: "stream",
+      stream: /[文史]/.test(written) ? "arts" : "science",
+    })),
     reader(CONTROL_LINE, (written) => ({
       type: "controlLine",
       batch: BATCHES.find(([said]) => said.test(written))?.[1] ?? /./,
@@ -122,14 +130,7 @@ export function readTokens(sentence: string, vocabulary: Vocabulary): Token[] {
     ),
     reader(YEAR, (written) => readYear(written, vocabulary.thisYear)),
     reader(/[往历]年|[两2几]年|近年|[前上另]一年/g, { type: "anyYear" }),
-    reader(PROVINCE, (name) => ({
-      type: "province",
-      code: PROVINCES.find((province) => province.name === name)?.code ?? "",
-    })),
-    reader(STREAM_SAID, (written) => ({
-      type: "stream",
-      stream: /[文史]/.test(written) ? "arts" : "science",
-    })),
+
     ...PLANS.map(([plan, pattern]) => reader(pattern, { type: "plan", plan })),
     (text) =>
       spotMajors(text, vocabulary).map((found) => ({

@@ -30,14 +30,14 @@ function findTerms(
   text: string,
   { lexicon, heldMajors }: Names,
 ): (Span & { word: string; term: Term })[] {
-  const places = [...text.matchAll(/[^()·]/g)].map(({ index }) => index);
+  const places = [...text.matchAll(/[^()]/g)].map(({ index }) => index);
   const lookUp: Lexicon["lookUp"] = (word) =>
     heldMajors.has(word)
       ? { kind: "field", field: { name: word, codes: [] } }
       : lexicon.lookUp(word);
 
   let read = 0;
-  return segment(text.replace(/[()·]/g, ""), { ...lexicon, lookUp }).flatMap(
+  return segment(text.replace(/[()]/g, ""), { ...lexicon, lookUp }).flatMap(
     ({ text: word, term }) => {
       const start = places[read] ?? 0;
       read += word.length;
@@ -53,7 +53,7 @@ function findTerms(
 
 /** A college, campus or short name that no dictionary holds. Figures after it can match nothing. */
 const UNKNOWN_COLLEGE = new RegExp(
-  String.raw`(?<![所的类等些性点办本流通读上个家该各他好选考进在是和\d,;、]|^)(?:大[学學]|学院|學院)(?![生期四排])|分校|(?<![主新老个同本])校区` +
+  String.raw`(?<![所的类等些性点办本流通读上个家该各他好选考进在是和或与\d,;、]|^)(?:大[学學]|学院|學院)(?![生期四排])|(?<=□[^,;在有的主]{0,5})(?:分校|校区)` +
     String.raw`|(?<=^|[,;而])\p{Script=Han}{1,3}(?<![很较不最更太偏加扩])大(?=在|20|[去今]年|的?(?:最低|分数|录取|投档))`,
   "gu",
 );

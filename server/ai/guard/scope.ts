@@ -57,6 +57,33 @@ function followPronoun(scope: Scope, refersTo: Referent): Scope {
   };
 }
 
+/** What the next sentence inherits from this one, which began in the scope `before`. */
+export function carryOver(
+  before: Scope,
+  after: Scope,
+  sentence: { isHeading: boolean; hasFigures: boolean; endsLine: boolean },
+): Scope {
+  if (sentence.isHeading) return after;
+  const isSameCollege = before.colleges === after.colleges;
+  return {
+    ...after,
+    // 今年, and a province that is only mentioned, end with their sentence.
+    ...(after.isYearRelative && {
+      years: before.years,
+      isYearRelative: before.isYearRelative,
+    }),
+    ...(!sentence.hasFigures && {
+      provinceCode: before.provinceCode,
+      stream: before.stream,
+    }),
+    // The next item of a list is not about this item's major.
+    ...(sentence.endsLine && {
+      majors: isSameCollege ? before.majors : undefined,
+      plan: isSameCollege ? before.plan : undefined,
+    }),
+  };
+}
+
 /** The scope after a mention. `isListed` says that it adds to the one before: 郑大和武大, or 计算机（中外合作）. */
 export function narrow(
   scope: Scope,
