@@ -1,5 +1,4 @@
 import mapValues from "lodash/mapValues";
-import meanBy from "lodash/meanBy";
 import round from "lodash/round";
 import { Matrix, solve } from "ml-matrix";
 
@@ -12,6 +11,7 @@ import {
   type Terms,
 } from "@/lib/admission/report/outlook";
 
+import { median } from "./score";
 import type { Trial } from "./trials";
 
 /** One candidate against one college. */
@@ -135,8 +135,5 @@ export function fitPointSpread(trials: readonly Trial[]): number {
         : [];
     }),
   );
-  return round(
-    Math.sqrt(3 * meanBy(changes, (change) => change ** 2)) / Math.PI,
-    1,
-  );
+  return round(median(changes.map(Math.abs)) / Math.log(3), 1);
 }

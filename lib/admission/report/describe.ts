@@ -1,6 +1,7 @@
 import { formatCount, MISSING } from "@/lib/format";
 import type { Translate } from "@/lib/i18n";
 
+import { describeRequirement } from "../describe-programme";
 import { isCatalogueCode } from "../fields";
 import { describeChoice } from "../priorities";
 import type { Standing } from "../standing";
@@ -39,16 +40,9 @@ export function describeMajorVerdict(
 ): string {
   if (outcome !== "subjectsClosed")
     return t(`advice.verdict.${outcome}`, { name });
-  const anyOf = requirement.anyOf
-    .map((subject) => t(`terms.subject.${subject}`))
-    .join("/");
-  const subjects = [
-    ...requirement.allOf.map((subject) => t(`terms.subject.${subject}`)),
-    anyOf,
-  ].filter(Boolean);
   return t("advice.verdict.majorClosed", {
     name,
-    subjects: subjects.join(t("advice.listSeparator")),
+    subjects: describeRequirement(t, requirement),
   });
 }
 

@@ -52,7 +52,8 @@ export function toItem(candidate: Candidate, option: Option): ReportItem {
   const ratio = ratioOf(candidate, option);
   const reachable = majorsWithinReach(candidate, option);
   const sharesScale =
-    newest.year === standing.year && !standing.equalScore?.inTopRow;
+    newest.year === standing.year &&
+    (standing.source !== "slip" || standing.equalScore?.inTopRow === false);
 
   const item: ReportItem = {
     college,

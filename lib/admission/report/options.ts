@@ -94,38 +94,39 @@ function toOption(
 
 /** In each year that closed majors set the line, the lowest open major's line takes its place. */
 function narrow(
-  option: Option,
+  { college, majors, lines: ownLines }: Option,
   isOpen: OpenTest,
   forecast: Forecast,
 ): Option | null {
-  if (option.majors.every(isOpen)) return option;
-  const open = lineSetters(option.majors.filter(isOpen));
+  const open = lineSetters(majors.filter(isOpen));
   if (open.length === 0) return null;
 
-  const all = lineSetters(option.majors);
+  const all = lineSetters(majors);
   let standIn: OfferedMajor | null = null;
-  const lines = option.lines.map((line) => {
+  let isRaised = false;
+  const lines = ownLines.map((line) => {
     if (!line.counted) return line;
-    const lowestOpen = lowestIn(line.year, open);
-    if (lowestOpen && lowestOpen.line.score <= line.score) return line;
-
     const lowest = lowestIn(line.year, all);
+    const lowestOpen = lowestIn(line.year, open);
+    const holds = lowest
+      ? lowestOpen &&
+        lowestOpen.line.score <= Math.max(line.score, lowest.line.score)
+      : !isRaised;
+    isRaised ||= !holds;
+    if (isRaised) standIn ??= lowestOpen?.major ?? null;
+    if (holds) return line;
     // With no open major on record that year, nothing shows that the line was this candidate's to meet.
-    if (!lowestOpen)
-      return lowest || standIn ? { ...line, counted: false } : line;
-    if (lowest && lowestOpen.line.score <= lowest.line.score) return line;
-    standIn ??= lowestOpen.major;
-    return lowestOpen.line;
+    return lowestOpen?.line ?? { ...line, counted: false };
   });
-  const isSame = lines.every((line, index) => line === option.lines[index]);
-  return isSame
-    ? option
-    : toOption(
-        { college: option.college, majors: option.majors, lines },
-        open,
-        forecast,
-        standIn,
-      );
+  return toOption({ college, majors, lines }, open, forecast, standIn);
+}
+
+/** The majors that a college's lines and outlook rest on. While these are open, its other majors change neither. */
+function lowestMajors({ majors, lines }: Option): OfferedMajor[] {
+  const setters = lineSetters(majors);
+  return setters
+    .slice(-2)
+    .concat(lines.flatMap((line) => lowestIn(line.year, setters)?.major ?? []));
 }
 
 export function prepareOptions(
@@ -145,11 +146,17 @@ export function prepareOptions(
     .filter((option) => option !== null)
     .sort(bySelectivity);
 
+  const lowest = unrestricted.map(lowestMajors);
+
   return (subjects) => {
     if (subjects.length === 0) return unrestricted;
     const isOpen = openTo(subjects);
     return unrestricted
-      .map((option) => narrow(option, isOpen, forecast))
+      .map((option, index) =>
+        lowest[index]?.every(isOpen)
+          ? option
+          : narrow(option, isOpen, forecast),
+      )
       .filter((option) => option !== null)
       .sort(bySelectivity);
   };

@@ -56,6 +56,11 @@ export function termReader(scale: Scale, level: Level) {
     const newest = ranks[0] ?? refRank;
     const trend = logRatio(newest, ranks.at(-1) ?? newest);
     const depth = Math.min(refRank / lastRank, 1);
+    const middleMajor = logRatio(
+      majorRanks[majorRanks.length >> 1] ?? refRank,
+      refRank,
+    );
+    const notPublic = Number(college.ownership !== "public");
     return {
       shift: {
         base: 1,
@@ -69,9 +74,10 @@ export function termReader(scale: Scale, level: Level) {
           majorRanks.at(-2) ?? majorRanks[0] ?? refRank,
           refRank,
         ),
+        middleMajor,
         depth,
         depthSquared: depth ** 2,
-        notPublic: Number(college.ownership !== "public"),
+        notPublic,
       },
       spread: {
         base: 1,
@@ -80,10 +86,8 @@ export function termReader(scale: Scale, level: Level) {
         logRank: Math.log(refRank / 10_000),
         nearControlLine: depth ** 4,
         fewMajors: 1 / (1 + majorRanks.length),
-        middleMajor: logRatio(
-          majorRanks[majorRanks.length >> 1] ?? refRank,
-          refRank,
-        ),
+        middleMajor,
+        notPublic,
       },
     };
   };

@@ -1,9 +1,10 @@
-import { BAND_CAP, type Band } from "./bands";
+import { BAND_CAP, isRiskier, type Band } from "./bands";
 import type { Candidate } from "./candidate";
 import { oddsOf } from "./odds";
 import type { Option } from "./options";
-import { isWithinReach, ratioOf } from "./placing";
+import { easiestMajorBand, ratioOf } from "./placing";
 import { matchOf } from "./prospects";
+import { restrictionOf } from "./restrictions";
 
 /** A stretch of a band's ratios, from `from` up to the rung before it, and how many of the ten it gets. */
 interface Rung {
@@ -13,8 +14,8 @@ interface Rung {
 
 // prettier-ignore
 const LADDERS: Record<Band, Rung[]> = {
-  reach: [{ from: 1.18, places: 3 }, { from: 1.11, places: 3 }, { from: 0, places: 4 }],
-  match: [{ from: 0.98, places: 3 }, { from: 0.91, places: 3 }, { from: 0, places: 4 }],
+  reach: [{ from: 1.18, places: 3 }, { from: 1.11, places: 4 }, { from: 0, places: 3 }],
+  match: [{ from: 0.98, places: 2 }, { from: 0.91, places: 3 }, { from: 0, places: 5 }],
   safe: [{ from: 0.74, places: 2 }, { from: 0.68, places: 4 }, { from: 0.6, places: 2 }, { from: 0, places: 2 }],
 };
 
@@ -29,34 +30,32 @@ interface Contender {
   ratio: number;
   odds: number;
   match: number;
+  /** At least one open major is in the band too. */
+  hasMajor: boolean;
   merit: number;
 }
 
 /** What a counsellor would prefer among colleges with like lines and equal matches. */
 function appealOf(
-  candidate: Candidate,
-  { college, majors, newest, history }: Option,
+  { profile, standing }: Candidate,
+  { college, newest, history }: Option,
+  hasMajor: boolean,
 ): number {
-  const hasMajor =
-    majors.findLast(
-      (major) => isWithinReach(candidate, major) && candidate.isOpen(major),
-    ) !== undefined;
+  const isDoubtful =
+    !hasMajor ||
+    newest.year !== standing.year ||
+    restrictionOf(college) !== null;
   return (
     college.tags.length +
     Number(college.ownership === "public") +
-    Number(college.provinceCode === candidate.profile.provinceCode) / 2 +
+    Number(college.provinceCode === profile.provinceCode) / 2 +
     Math.min(history?.majorRanks.length ?? 0, 10) / 10 -
-    3 *
-      Number(
-        !hasMajor ||
-          newest.year !== candidate.standing.year ||
-          college.name.includes("女子"),
-      )
+    3 * Number(isDoubtful)
   );
 }
 
 /** How many points of appeal the whole range of odds is worth. A safe college is there to hold. */
-const ODDS_WORTH: Record<Band, number> = { reach: 0, match: 4, safe: 150 };
+const ODDS_WORTH: Record<Band, number> = { reach: 0, match: 12, safe: 150 };
 
 function toContender(
   candidate: Candidate,
@@ -64,12 +63,15 @@ function toContender(
   option: Option,
 ): Contender {
   const odds = oddsOf(candidate, option);
+  const majorBand = easiestMajorBand(candidate, option);
+  const hasMajor = majorBand !== null && !isRiskier(majorBand, band);
   return {
     option,
     ratio: ratioOf(candidate, option) ?? Infinity,
     odds,
     match: matchOf(candidate, option),
-    merit: appealOf(candidate, option) + ODDS_WORTH[band] * odds,
+    hasMajor,
+    merit: appealOf(candidate, option, hasMajor) + ODDS_WORTH[band] * odds,
   };
 }
 
@@ -110,7 +112,8 @@ function pickSafe(candidate: Candidate, options: Option[]): Contender[] {
     .filter(({ refRank }) => rank >= FIRM.lowestRatio * (refRank ?? 0))
     .map(contend);
   const far = options.slice(near.length);
-  const isFirm = ({ option, odds }: Contender) =>
+  const isFirm = ({ option, odds, hasMajor }: Contender) =>
+    (hasMajor || option.majors.length === 0) &&
     odds >= FIRM.odds &&
     option.history?.ranks.every((line) => rank <= FIRM.worstRatio * line);
 

@@ -78,3 +78,13 @@ export function majorsWithinReach(
     (major) => isWithinReach(candidate, major) && candidate.isOpen(major),
   );
 }
+
+export function easiestMajorBand(
+  candidate: Candidate,
+  option: Option,
+): Band | null {
+  const easiest = option.majors.findLast(
+    (major) => major.refRank !== null && candidate.isOpen(major),
+  );
+  return easiest ? bandOf(candidate, easiest) : null;
+}

@@ -6,7 +6,9 @@ import { isRiskier, type Band } from "./bands";
 import type { Candidate } from "./candidate";
 import type { Option } from "./options";
 import { isRanked } from "./past-lines";
+import { easiestMajorBand } from "./placing";
 import type { ReportItem } from "./report";
+import { restrictionOf, type Restriction } from "./restrictions";
 import { lowestTuition, type Wish } from "./wishes";
 
 export type Reason =
@@ -33,8 +35,9 @@ export type Reason =
   | { kind: "standIn"; major: string }
   | { kind: "closedMajors" | "someMajors"; some: number; total: number }
   | {
-      kind: "noMajorInReach" | "noMajorData" | "branchCampus" | "womensCollege";
+      kind: "noMajorInReach" | "noMajorData" | "branchCampus" | Restriction;
     }
+  | { kind: "majorsRiskier"; band: Band }
   | { kind: "regionMet" | "regionUnmet"; province: string }
   | { kind: "tagMet"; tag: EliteTag }
   | { kind: "tagUnmet"; values: string[] }
@@ -170,6 +173,19 @@ function yearsReason({ lines, history, newest }: Option): Reason | null {
     : { kind: "oneYear", year };
 }
 
+/** A college's line can lie well under all of its majors on record, and then it flatters. */
+function easiestMajorReason(
+  candidate: Candidate,
+  option: Option,
+  item: Facts,
+): Reason | null {
+  if (item.band === null || option.majors.length === 0) return null;
+  const band = easiestMajorBand(candidate, option);
+  if (band === null)
+    return item.majors.length === 0 ? { kind: "noMajorInReach" } : null;
+  return isRiskier(band, item.band) ? { kind: "majorsRiskier", band } : null;
+}
+
 const countNames = (majors: readonly OfferedMajor[]) =>
   new Set(majors.map((major) => major.title.name)).size;
 
@@ -187,7 +203,6 @@ function majorReasons(
     reached > 0 && reached < open
       ? { kind: "someMajors", some: reached, total: open }
       : null,
-    reached === 0 && item.band !== null ? { kind: "noMajorInReach" } : null,
   ];
 }
 
@@ -282,12 +297,14 @@ export function reasonsFor(
   reachable: OfferedMajor[],
 ): Reason[] {
   const { college, standIn } = option;
+  const restriction = restrictionOf(college);
   const reasons: (Reason | null)[] = [
     placingReason(candidate, option, item),
     historyReason(candidate, option, item),
     standIn && { kind: "standIn", major: standIn.title.name },
+    easiestMajorReason(candidate, option, item),
     boundReason(candidate, option, item),
-    college.name.includes("女子") ? { kind: "womensCollege" } : null,
+    restriction && { kind: restriction },
     ...candidate.wishes.map((wish) =>
       wishReason(candidate, option, item, reachable, wish),
     ),
