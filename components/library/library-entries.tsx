@@ -138,14 +138,14 @@ export function LibraryEntries() {
           href="/articles"
           icon="newspaper-outline"
           tone="amber"
-          title={t("library.home.articles")}
+          title={t("knowledge.articles.title")}
           detail={t("library.home.articlesDetail")}
         />
         <Entry
           href="/qa"
           icon="chatbubbles-outline"
           tone="green"
-          title={t("library.home.qa")}
+          title={t("knowledge.qa.title")}
           detail={t("library.home.qaDetail")}
         />
       </View>

@@ -6,9 +6,10 @@ import { MajorRow } from "@/components/major/major-row";
 import { Card } from "@/components/ui/card";
 import { MenuGroup, MenuRow } from "@/components/ui/menu";
 import { Section } from "@/components/ui/section";
-import { Text } from "@/components/ui/text";
 import type { CollegeIndex } from "@/hooks/use-colleges";
 import type { MajorIndex } from "@/hooks/use-majors";
+
+import { MatchingReading } from "./reading";
 
 const SHOWN = 4;
 
@@ -18,7 +19,7 @@ interface LibraryResultsProps {
   majorIndex: MajorIndex;
 }
 
-/** The first few colleges and majors that match, and where to ask when the text is a question. */
+/** The first few colleges and majors that match, or else answers and articles, and a way to ask the assistant. */
 export function LibraryResults({
   text,
   collegeIndex,
@@ -70,11 +71,7 @@ export function LibraryResults({
     <>
       {/* 计算机 and 会计 are also parts of colleges' names, but whoever types them wants the major. */}
       {majorIndex.isName(text) ? sections.reverse() : sections}
-      {colleges.length + majors.length === 0 && (
-        <Text color="muted" className="text-center">
-          {t("library.home.none")}
-        </Text>
-      )}
+      {colleges.length + majors.length === 0 && <MatchingReading text={text} />}
       <MenuGroup>
         <MenuRow
           icon="chatbubble-ellipses"

@@ -10,6 +10,7 @@ import { useMajors } from "@/hooks/use-majors";
 
 import { LibraryEntries } from "./library-entries";
 import { LibraryResults } from "./library-results";
+import { FeaturedReading } from "./reading";
 
 export function LibraryScreen() {
   const { t } = useTranslation();
@@ -46,6 +47,7 @@ export function LibraryScreen() {
       {/* Hidden, not removed, so that clearing the field brings it back at once. */}
       <View className={isSearching ? "hidden" : "gap-5"}>
         <LibraryEntries />
+        <FeaturedReading />
       </View>
     </TabPage>
   );

@@ -41,9 +41,11 @@ export function hardestMajorIn(
   const majors = ordinaryProgrammes(record).flatMap(({ name, lines }) =>
     lines
       .filter((line) => line.year === year && line.figure === "majorLowest")
-      .map(({ minScore }) => ({ name, minScore })),
+      .map((line) => ({ name, ...line })),
   );
-  return maxBy(majors, "minScore");
+  const hardest = maxBy(majors, "minScore");
+  // Among lines that are all "580 or above", the hardest is not known.
+  return hardest?.rankKind === "ceiling" ? undefined : hardest;
 }
 
 /** 23,638, 前 331 or 约 8,200: a rank that is only a limit or an estimate says so. */

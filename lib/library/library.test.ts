@@ -178,6 +178,15 @@ describe("a comparison", () => {
     ]);
   });
 
+  it("names no hardest major where the top lines are published only as a floor", () => {
+    const capped = programme("法学", 6500, 0, {
+      lines: [line({ figure: "majorLowest", rankKind: "ceiling" })],
+    });
+    expect(
+      rowOf(compareRecords(t, [record([], [capped])]), "最难专业").cells,
+    ).toMatchObject([{ text: "—" }]);
+  });
+
   it("never says that a 双一流 college has no first-class discipline", () => {
     const rows = compareFacts(t, [college({ tags: ["dfc"] }), college()]);
     expect(rowOf(rows, "一流学科").cells).toMatchObject([

@@ -2,6 +2,8 @@ import { addNames, type Dictionary } from "./dictionary";
 
 const HAN = /[\u3400-\u9fff]/g;
 
+const LONGEST_SHORT_NAME = 4;
+
 export interface Spoken {
   name: string;
   /** Toneless syllables, one for each character: "bei jing da xue". */
@@ -12,11 +14,12 @@ export interface Spoken {
  * The sound of each character, learnt from the names themselves so that no dictionary ships.
  * Where a character has two sounds, the one in the earlier name wins.
  */
-function learnSounds(items: readonly Spoken[]): Map<string, string> {
+function learnSounds(
+  spoken: readonly { item: Spoken; syllables: string[] }[],
+): Map<string, string> {
   const sounds = new Map<string, string>();
-  for (const { name, pinyin } of items) {
-    const syllables = pinyin.split(" ");
-    name.match(HAN)?.forEach((character, index) => {
+  for (const { item, syllables } of spoken) {
+    item.name.match(HAN)?.forEach((character, index) => {
       const syllable = syllables[index];
       if (syllable && !sounds.has(character)) sounds.set(character, syllable);
     });
@@ -62,18 +65,21 @@ export function createPinyinIndex<Item extends Spoken>(
   items: readonly Item[],
   names: ReadonlyMap<string, readonly Item[]>,
 ) {
-  const sounds = learnSounds(items);
-  const spell = (text: string) =>
-    text.replace(HAN, (character) => sounds.get(character) ?? character);
   const spoken = items.map((item) => ({
     item,
     syllables: item.pinyin.split(" "),
   }));
+  const sounds = learnSounds(spoken);
+  const spell = (text: string) =>
+    text.replace(HAN, (character) => sounds.get(character) ?? character);
 
+  const shortNames = [...names].filter(
+    ([key]) => key.length <= LONGEST_SHORT_NAME,
+  );
   const bySound: Dictionary<Item> = new Map();
   addNames(bySound, [
     ...spoken.map(({ item, syllables }) => [syllables.join(""), item] as const),
-    ...[...names].flatMap(([key, named]) =>
+    ...shortNames.flatMap(([key, named]) =>
       named.map((item) => [spell(key), item] as const),
     ),
   ]);
