@@ -2,7 +2,10 @@ import moment from "moment";
 
 /** Calendar days from now to a local date (YYYY-MM-DD): 0 on the day itself, negative once it is past. */
 export function daysUntil(date: string, now: Date): number {
-  return moment(date).diff(moment(now).startOf("day"), "days");
+  // Rounded, as a day on which the clocks skip midnight starts at 01:00.
+  return Math.round(
+    moment(date).diff(moment(now).startOf("day"), "days", true),
+  );
 }
 
 const EXAM_DAYS = 3;

@@ -60,7 +60,7 @@ export function AppProviders({
             <KeyboardProvider>
               <Themed
                 colors={COLORS[scheme]}
-                className="flex-1 overflow-hidden bg-bar"
+                className="flex-1 bg-bar web:overflow-clip"
               >
                 <StatusBar style={scheme === "dark" ? "light" : "dark"} />
                 <StartupGate>{children}</StartupGate>

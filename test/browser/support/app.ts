@@ -24,7 +24,7 @@ function storedItems({ language, ...switches }) {
 export async function openApp(page, path = "/", options = {}) {
   await page.addInitScript(
     (items) => {
-      if (localStorage.getItem("seeded")) return;
+      if (window !== window.top || localStorage.getItem("seeded")) return;
       localStorage.setItem("seeded", "yes");
       for (const [key, value] of items) localStorage.setItem(key, value);
     },
