@@ -67,6 +67,12 @@ export type Aspect =
   | "order"
   | "balance";
 
+/** A score given as points above a control line; negative when under it. */
+export interface LineGap {
+  line: "undergraduate" | "firstTier";
+  points: number;
+}
+
 /** What is known of the person applying. */
 export interface Candidate {
   provinceCode?: string;
@@ -78,6 +84,7 @@ export interface Candidate {
   score?: number;
   /** The rank on the score slip, never an estimate. */
   rank?: number;
+  lineGap?: LineGap;
 }
 
 /** A province, a region such as 江浙沪, or some cities. */
@@ -106,6 +113,8 @@ export interface Wishes {
 export interface NamedCollege {
   id: string;
   name: string;
+  /** Set when each college has its own: 长理电气还是湘大计算机. */
+  field?: Field;
 }
 
 /** A major, a category of majors or a whole discipline, by the catalogue codes that it covers. */
@@ -130,10 +139,18 @@ export interface Question {
   intent: Intent;
   aspect?: Aspect;
   candidate: Candidate;
+  /** Further scores whose ranks are wanted. */
+  otherScores?: number[];
   /** Calendar years asked about, whether or not they are held. */
   years: number[];
   colleges: NamedCollege[];
   fields: Field[];
   wishes: Wishes;
   ambiguities: Ambiguity[];
+  /** How many times more of the same list has been asked for. */
+  page?: number;
+  /** The names of the colleges that its answer showed, in order, for 第二个怎么样. */
+  shown?: string[];
+  /** On an aside, the question that the talk will return to. */
+  interrupted?: Question;
 }

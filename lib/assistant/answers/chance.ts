@@ -1,3 +1,5 @@
+import minBy from "lodash/minBy";
+
 import type { College } from "@/lib/admission/college";
 import { describeRequirement } from "@/lib/admission/describe-programme";
 import type { Pool } from "@/lib/admission/lines";
@@ -19,11 +21,12 @@ import { inChinese as t } from "@/lib/i18n";
 import type { CollegeRow, MajorLineRow, Standing } from "../answer";
 import type { Question } from "../question";
 import { answerCutoff } from "./cutoff";
-import { collegesOf, type Desk, type Reply } from "./desk";
+import { collegesOf, type Desk, fieldsAt, type Reply } from "./desk";
 import { closestFirst, collegesCard, mainLines, majorLinesCard } from "./lines";
-import { ASK_FIGURE, forEachPool, hasFigure, profileOf } from "./pools";
+import { ASK_FIGURE, forEachPool, profileOf } from "./pools";
 import { caveats, describeStanding } from "./standing";
 import { bullets, lineOf, listed, poolName } from "./wording";
+import { hasFigure } from "../understand/candidate";
 
 function toStanding(outcome: Outcome | null): Standing | undefined {
   if (outcome === "underLine") return "tooHigh";
@@ -55,9 +58,11 @@ export interface Judgement {
 export async function judge(
   college: College,
   pool: Pool,
-  { candidate, fields }: Question,
+  question: Question,
   desk: Desk,
 ): Promise<Judgement> {
+  const { candidate } = question;
+  const fields = fieldsAt(question, college);
   const [profile, admissions] = await Promise.all([
     profileOf(candidate, pool, desk),
     desk.source.admissions(pool, college.level),
@@ -83,7 +88,7 @@ export async function judge(
 
 const newestLine = ([line]: readonly PastLine[]) =>
   line
-    ? `${line.year} 年${t(`terms.figure.${line.figure}`)} ${lineOf(line)}。`
+    ? `${line.year} 年的${t(`terms.figure.${line.figure}`)}是 ${lineOf(line)}。`
     : "";
 
 function describeCollegeChance({ verdict, row }: Judgement): string {
@@ -95,8 +100,9 @@ function describeCollegeChance({ verdict, row }: Judgement): string {
 }
 
 /** The conclusion: on the major if one was asked about, since a college within reach says little of it. */
-function conclude(judgement: Judgement, { fields }: Question): string {
+function conclude(judgement: Judgement, question: Question): string {
   const { college, majors, item } = judgement.verdict;
+  const fields = fieldsAt(question, college);
   const [major] = majors;
   if (major)
     return `${college.name}的${describeMajorVerdict(t, major)}${major.outcome === "subjectsClosed" ? "" : newestLine(major.lines)}`;
@@ -105,9 +111,7 @@ function conclude(judgement: Judgement, { fields }: Question): string {
       ? `没有收录${college.name}${listed(fields)}在这个科类的普通类录取线，只能看学校：`
       : "";
   return (
-    absent +
-    describeCollegeChance(judgement) +
-    (item ? "" : newestLine(judgement.row.lines))
+    absent + describeCollegeChance(judgement) + newestLine(judgement.row.lines)
   );
 }
 
@@ -123,6 +127,19 @@ function explain(judgement: Judgement): string[] {
       : []),
     bullets(reasons),
   ];
+}
+
+function likeliest(judgements: readonly Judgement[]): string {
+  const placings = judgements.map(({ verdict: { college, majors, item } }) => ({
+    college,
+    placing: majors[0] ?? item,
+    isClosed: majors[0]?.outcome === "subjectsClosed",
+  }));
+  const best = minBy(
+    placings.filter(({ placing, isClosed }) => placing?.band && !isClosed),
+    ({ placing }) => placing?.ratio,
+  );
+  return best ? `这几所里，${best.college.name}的把握相对最大。\n\n` : "";
 }
 
 async function chanceIn(
@@ -141,11 +158,15 @@ async function chanceIn(
     await profileOf(candidate, pool, desk),
   );
   const conclusions = judgements.map((judgement) =>
-    conclude(judgement, question),
+    conclude(judgement, question)
+      .replace(/「([冲稳保])」/, "「**$1**」")
+      .replace(/希望很小|不能报/, "**$&**"),
   );
   const only = judgements.length === 1 ? judgements[0] : undefined;
   const basis = `${describeStanding(candidate, pool, standing)}。`;
-  const findings = only ? conclusions.join("") : bullets(conclusions);
+  const findings = only
+    ? conclusions.join("")
+    : likeliest(judgements) + bullets(conclusions);
   const isOneOfTwoTracks = !candidate.track && pool.track !== "general";
 
   const majorCards = judgements.map(

@@ -1,7 +1,7 @@
 import type { College } from "@/lib/admission/college";
 import type { Major } from "@/lib/admission/major";
 
-import type { Question } from "../question";
+import type { Question, Wishes } from "../question";
 import { describeWishes, meetsWishes } from "../wishes";
 import type { Desk, Reply } from "./desk";
 import { CARD_ROWS, factsCard } from "./lines";
@@ -39,7 +39,11 @@ export async function answerCollegeList(
   question: Question,
   desk: Desk,
 ): Promise<Reply> {
-  const { wishes, fields, candidate } = question;
+  const { fields, candidate } = question;
+  // 最好的大学 names no kind, and no league table is held.
+  const asksForTheBest =
+    fields.length === 0 && describeWishes(question.wishes).length === 0;
+  const wishes: Wishes = asksForTheBest ? { tags: ["985"] } : question.wishes;
   const conditions = describeWishes(wishes)
     .map(({ label }) => label)
     .join("、");
@@ -53,7 +57,11 @@ export async function answerCollegeList(
   if (fields.length === 0) {
     const found = `符合「${conditions}」的院校有 **${matching.length} 所**：${name(matching, matching.length > MOST_NAMED ? 15 : MOST_NAMED)}。`;
     return {
-      say: [matching.length > 0 ? found : `没有符合「${conditions}」的院校。`],
+      say: [
+        asksForTheBest &&
+          "大学没有官方排名，我也没有收录各家榜单。公认层次最高的是 985 高校。",
+        matching.length > 0 ? found : `没有符合「${conditions}」的院校。`,
+      ],
       notes: ["按教育部高校名单统计，分校区不单独计数，先后不是排名。"],
       cards: [factsCard(matching.slice(0, CARD_ROWS), conditions)],
       followUps,

@@ -6,6 +6,7 @@ import type { Pool, Programme } from "@/lib/admission/lines";
 import { provinceOf } from "@/lib/admission/provinces";
 import { formatCount } from "@/lib/format";
 import { inChinese as t } from "@/lib/i18n";
+import { placeOf } from "@/lib/library/college-facts";
 import { introduce } from "@/lib/library/introduction";
 
 import type { Question } from "../question";
@@ -154,7 +155,10 @@ async function aboutCollege(
   switch (question.aspect) {
     case "tier":
       return {
-        say: [describeTier(college), brief],
+        say: [
+          describeTier(college),
+          `它在${placeOf(college)}${strengths ? `，${strengths}` : ""}。`,
+        ],
         notes: [
           /[一二几]本/.test(question.text) &&
             "一本、二本是过去的录取批次，多数省份已经合并，现在看录取位次更准。",
@@ -182,7 +186,7 @@ async function aboutCollege(
     case "notHeld":
       return {
         say: [
-          `${college.name}的排名、就业率、保研率、招生人数和联系方式，我都没有收录。请查学校招生网和就业质量报告。能确定的是：`,
+          `${college.name}的这项情况我没有收录。排名、就业、保研和招生人数这类信息，请查学校招生网和本省招生计划。填志愿用得上的基本情况是：`,
           brief,
           strong,
         ],
@@ -218,7 +222,9 @@ export async function answerCollege(
 ): Promise<Reply> {
   const colleges = collegesOf(question, desk);
   const isGroup =
-    colleges.length > 2 && !question.aspect && question.fields.length === 0;
+    colleges.length > 2 &&
+    (!question.aspect || question.aspect === "notHeld") &&
+    question.fields.length === 0;
   const replies = isGroup
     ? [
         {

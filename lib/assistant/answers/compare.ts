@@ -26,7 +26,7 @@ import {
   majorsCard,
   majorsOf,
 } from "./major";
-import { forEachPool, hasFigure } from "./pools";
+import { forEachPool } from "./pools";
 import {
   bullets,
   lineOf,
@@ -37,6 +37,7 @@ import {
   tierName,
 } from "./wording";
 import { yearsToShow } from "./years";
+import { hasFigure } from "../understand/candidate";
 
 function concludeOnTier(colleges: readonly College[]): string {
   const [best, next] = sortBy(colleges, tierIndex);

@@ -1,16 +1,16 @@
 import { type ControlLine, entryLine } from "@/lib/admission/control-lines";
 import type { Pool } from "@/lib/admission/lines";
 
-import type { Aspect, Question } from "../question";
+import type { Aspect, LineGap, Question } from "../question";
 import type { Desk, Reply } from "./desk";
-import { ASK_PROVINCE, forEachPool } from "./pools";
+import { ASK_PROVINCE, forEachPool, poolsOf } from "./pools";
 import { poolName, SOURCES } from "./wording";
 import { yearsToShow } from "./years";
 
 /** The line that people mean by a name, and what to say where their province has none of that name. */
 function askedLine(
   lines: readonly ControlLine[],
-  aspect?: Aspect,
+  aspect?: Aspect | LineGap["line"],
 ): { line?: ControlLine; remark?: string } {
   const special = lines.find(({ kind }) => kind === "special");
   const first = lines.find(({ batch }) => /本科一[批段]/.test(batch));
@@ -91,6 +91,36 @@ async function controlLinesIn(
       "过了本科线就一定有本科上吗",
     ],
   };
+}
+
+/** Answers for a score given as 超一本线30分, by adding the points to the latest line held. */
+export async function answerFromLineGap(
+  question: Question,
+  { line: name, points }: LineGap,
+  desk: Desk,
+  answer: (question: Question) => Promise<Reply>,
+): Promise<Reply> {
+  if (poolsOf(question.candidate, desk).length === 0) return answer(question);
+  return forEachPool(question.candidate, desk, async (pool) => {
+    const { line } = askedLine(
+      (await desk.source.scale(pool)).controlLines,
+      name,
+    );
+    const score = line && line.score + points;
+    const reply = await answer({
+      ...question,
+      candidate: {
+        ...question.candidate,
+        track: pool.track,
+        score,
+        lineGap: undefined,
+      },
+    });
+    const basis =
+      line &&
+      `${line.year} 年${poolName(pool)}${line.batch}是 ${line.score} 分，你的成绩大致相当于那年的 ${score} 分。`;
+    return { ...reply, say: [basis, ...reply.say] };
+  });
 }
 
 export async function answerControlLine(

@@ -9,7 +9,13 @@ import { DATA_YEARS } from "@/lib/admission/years";
 import { inChinese as t } from "@/lib/i18n";
 
 import type { Question } from "../question";
-import { collegesOf, type Desk, mergeReplies, type Reply } from "./desk";
+import {
+  collegesOf,
+  type Desk,
+  fieldsAt,
+  mergeReplies,
+  type Reply,
+} from "./desk";
 import {
   collegesCard,
   factsCard,
@@ -19,10 +25,11 @@ import {
   programmesCard,
   toPastLines,
 } from "./lines";
-import { ASK_PROVINCE, forEachPool, hasFigure } from "./pools";
+import { ASK_PROVINCE, forEachPool } from "./pools";
 import { answerThreshold } from "./threshold";
 import { lineOf, listed, poolName } from "./wording";
 import { yearsToShow } from "./years";
+import { hasFigure } from "../understand/candidate";
 
 interface Lookup {
   college: College;
@@ -59,6 +66,7 @@ async function collegeCutoff(lookup: Lookup): Promise<Reply> {
   const lines = await mainLines(college, pool, desk);
   return {
     say: [describeLines(college.name, lines, lookup)],
+    isBlank: lines.length === 0,
     notes: [
       lines.length > 0 &&
         "这是普通类的最低线，不含中外合作和专项计划，热门专业会更高。比较时看位次，别只看分数。",
@@ -106,7 +114,10 @@ async function fieldCutoff(lookup: Lookup): Promise<Reply> {
   });
   const shown = inFields(lowestFirst, question.fields);
   if (shown.length === 0)
-    return mergeReplies([{ say }, await collegeCutoff(lookup)]);
+    return {
+      ...mergeReplies([{ say }, await collegeCutoff(lookup)]),
+      isBlank: true,
+    };
   return {
     say,
     notes: [hasGroupLine(shown) && GROUP_LINE_NOTE],
@@ -178,7 +189,11 @@ async function specialCutoff(
       : `没有收录${name}在${poolName(pool)}的录取线。`;
   const ordinary = await collegeCutoff(lookup);
   return {
-    say: [finding, `普通类作对照：${ordinary.say.join("")}`],
+    say: [
+      finding,
+      !ordinary.isBlank && `普通类作对照：${ordinary.say.join("")}`,
+    ],
+    isBlank: lowest.length === 0,
     notes: [
       type === "joint"
         ? "这类项目学费高得多，一般不能转到普通专业，我不给它分冲稳保。"
@@ -194,12 +209,24 @@ async function specialCutoff(
   };
 }
 
-function cutoffOf(lookup: Lookup): Promise<Reply> {
+async function cutoffOf(lookup: Lookup): Promise<Reply> {
   const { aspect, fields } = lookup.question;
   if (aspect === "joint" || aspect === "specialPlan" || aspect === "early")
     return specialCutoff(lookup, aspect);
   if (fields.length > 0) return fieldCutoff(lookup);
-  return aspect ? everyMajorCutoff(lookup) : collegeCutoff(lookup);
+  if (aspect) return everyMajorCutoff(lookup);
+
+  const reply = await collegeCutoff(lookup);
+  if (!reply.isBlank) return reply;
+  // Military and police colleges admit only early, and some campuses only to joint programmes.
+  const lines = await lookup.desk.source.linesOfCollege(
+    lookup.pool,
+    lookup.college.id,
+  );
+  const type = (["early", "joint"] as const).find((each) =>
+    lines.some(({ admissionType }) => admissionType === each),
+  );
+  return type ? specialCutoff(lookup, type) : reply;
 }
 
 export async function answerCutoff(
@@ -212,7 +239,7 @@ export async function answerCutoff(
   if (!candidate.provinceCode) {
     return {
       say: [
-        `${listed(colleges)}${listed(question.fields)}在每个省的录取分数和位次都不一样。`,
+        `${listed(colleges)}${listed(question.fields)}的录取分数线和位次，各省、各科类都不一样。`,
       ],
       cards: [factsCard(colleges)],
       ...ASK_PROVINCE,
@@ -221,7 +248,14 @@ export async function answerCutoff(
   const reply = await forEachPool(candidate, desk, async (pool) =>
     mergeReplies(
       await Promise.all(
-        colleges.map((college) => cutoffOf({ college, pool, question, desk })),
+        colleges.map((college) =>
+          cutoffOf({
+            college,
+            pool,
+            question: { ...question, fields: fieldsAt(question, college) },
+            desk,
+          }),
+        ),
       ),
     ),
   );

@@ -4,7 +4,7 @@ import type { QaSearch } from "@/lib/knowledge/qa-search";
 
 import type { Answer, Card } from "../answer";
 import type { Context } from "../context";
-import type { Question } from "../question";
+import type { Field, Question } from "../question";
 import type { Source } from "../source";
 import type { Lexicon } from "../understand/lexicon";
 
@@ -31,6 +31,8 @@ export interface Reply extends Partial<Pick<Answer, "stance" | "choices">> {
   say: Optional<string>[];
   /** Caveats, which follow all that is said and are given once however many parts raise them. */
   notes?: Optional<string>[];
+  /** Set when nothing is held of what was asked. */
+  isBlank?: boolean;
   /** The closing question. */
   ask?: string;
   cards?: Optional<Card>[];
@@ -44,12 +46,22 @@ export function mergeReplies(replies: readonly Reply[]): Reply {
     notes: replies.flatMap(({ notes = [] }) => notes),
     cards: replies.flatMap(({ cards = [] }) => cards),
     followUps: replies.flatMap(({ followUps = [] }) => followUps),
+    isBlank: replies.every(({ isBlank }) => isBlank),
     ask: asking?.ask,
     choices: asking?.choices,
-    stance: replies.every(({ stance }) => stance === "unsure")
+    stance: replies.some(({ stance }) => stance === "unsure")
       ? "unsure"
       : undefined,
   };
+}
+
+/** The fields asked about at one of the question's colleges. */
+export function fieldsAt(
+  { colleges, fields }: Question,
+  college: College,
+): Field[] {
+  const own = colleges.find(({ id }) => id === college.id)?.field;
+  return own && fields.some(({ name }) => name === own.name) ? [own] : fields;
 }
 
 export function collegesOf(

@@ -9,7 +9,7 @@ import type { MajorsCard } from "../answer";
 import type { Candidate, Field, Question } from "../question";
 import { type Desk, mergeReplies, type Optional, type Reply } from "./desk";
 import { CARD_ROWS } from "./lines";
-import { entryReply, entryReplyById, searchKnowledge } from "./policy";
+import { entryReplyById, searchKnowledge, sureReply } from "./policy";
 import { listed, SOURCES } from "./wording";
 
 export function majorsOf(fields: readonly Field[], { lexicon }: Desk): Major[] {
@@ -76,7 +76,7 @@ function describeSubjects(
 ): string | undefined {
   if (!usualRequirement) return undefined;
   const { requirement, share } = usualRequirement;
-  const rule = `${name}最常见的选科要求是「${describeRequirement(t, requirement)}」，约占已收录招生计划的 ${Math.round(share * 100)}%，具体看各校规定。`;
+  const rule = `${name}的选科要求，在已收录的招生计划里${share > 0.95 ? "几乎都" : `约 ${Math.round(share * 10)} 成`}是「${describeRequirement(t, requirement)}」，具体看各校规定。`;
   return rule + describeSubjectFit(requirement, candidate);
 }
 
@@ -161,8 +161,15 @@ export async function answerMajor(
       entryReplyById("tuition", desk),
       facts,
     ]);
-  const [advice] = searchKnowledge(question, desk);
-  return advice && advice.confidence >= CONFIDENT
-    ? mergeReplies([facts, entryReply(advice.entry)])
-    : facts;
+  // Any entry that names the major matches a little, so advice beside its facts must match well.
+  const advice = sureReply(
+    searchKnowledge(question, desk),
+    isBroad ? CONFIDENT : CONFIDENT + 0.05,
+  );
+  if (!advice) return facts;
+  return mergeReplies(
+    isBroad && aspect !== "members"
+      ? [advice, { ...facts, say: aspect ? facts.say.slice(1) : [] }]
+      : [facts, advice],
+  );
 }

@@ -3,7 +3,7 @@ import type { QaEntry } from "@/lib/knowledge/qa";
 import { CONFIDENT, type QaMatch } from "@/lib/knowledge/qa-search";
 
 import type { Question } from "../question";
-import { collegesOf, type Desk, type Reply } from "./desk";
+import { collegesOf, type Desk, mergeReplies, type Reply } from "./desk";
 import { factsCard } from "./lines";
 import { listed } from "./wording";
 
@@ -14,17 +14,32 @@ export function searchKnowledge(
   return searchQa(text, { provinceCode: candidate.provinceCode, limit: 4 });
 }
 
-export function entryReply(entry: QaEntry): Reply {
+/** The entry's own question heads it, since a bare 不能 could be read as the reply to other words. */
+function entryReply({ id, question, answer, basis }: QaEntry): Reply {
   return {
-    say: [entry.answer.trim()],
+    say: [`**${question}**`, answer.trim()],
     cards: [
-      {
-        kind: "reading",
-        rows: [{ id: entry.id, title: entry.question }],
-        source: entry.basis,
-      },
+      { kind: "reading", rows: [{ id, title: question }], source: basis },
     ],
   };
+}
+
+/** A runner-up this close is as likely to be the answer as the best match. */
+const CLOSE_SECOND = 0.05;
+
+/** The entry that answers the question, or the two that may. Undefined when none does for sure. */
+export function sureReply(
+  [best, second]: readonly QaMatch[],
+  least = CONFIDENT,
+): Reply | undefined {
+  if (!best || best.confidence < least) return undefined;
+  const isClose =
+    second &&
+    second.confidence >= Math.max(least, best.confidence - CLOSE_SECOND) &&
+    !best.entry.provinceCode;
+  return mergeReplies(
+    (isClose ? [best, second] : [best]).map(({ entry }) => entryReply(entry)),
+  );
 }
 
 /** A knowledge entry that an answer always gives for some subject. */
@@ -34,10 +49,9 @@ export function entryReplyById(id: string, { entryById }: Desk): Reply {
 }
 
 /** Things that people mention beside a score which a list of ordinary lines cannot answer, and the entry that does. */
-export const SIDE_TOPICS: [RegExp, string][] = [
+const SIDE_TOPICS: [RegExp, string][] = [
   [/捡漏/, "bargain"],
-  [/军校/, "military"],
-  [/警校|警察|公安/, "police"],
+  [/警察|公安/, "police"],
   [/中外|合作办学/, "joint-programme"],
   [/公费师范|免费师范/, "funded-teacher"],
   [/专项/, "special-plans"],
@@ -52,11 +66,61 @@ export function sideRemarks({ text }: Question, { entryById }: Desk): string[] {
   return SIDE_TOPICS.flatMap(([topic, id]) => {
     const entry = topic.test(text) ? entryById.get(id) : undefined;
     return entry
-      ? [
-          `上面只比较了普通类录取线。另外，${entry.question}${entry.answer.split("\n\n")[0]?.trim()}`,
-        ]
+      ? [`**${entry.question}**\n\n${entry.answer.split("\n\n")[0]?.trim()}`]
       : [];
   });
+}
+
+const EARLY_ROUTES: [RegExp, string][] = [
+  [/军校/, "military"],
+  [/警校/, "police"],
+];
+
+/** 多少分能上军校 has no one figure. */
+function earlyRouteReply({ text }: Question, desk: Desk): Reply | undefined {
+  const [, id] = EARLY_ROUTES.find(([route]) => route.test(text)) ?? [];
+  if (!id || !/多少分|分数线|[3-6]\d\d(?![\d度])/.test(text)) return undefined;
+  const lead =
+    "军校和警校多在提前批招生，按学校、专业和性别分别划线，我不给它们分冲稳保。告诉我具体校名和省份，可以查已收录的往年分数线。";
+  return mergeReplies([{ say: [lead] }, entryReplyById(id, desk)]);
+}
+
+function noAnswer({ candidate: { provinceCode }, text }: Question): Reply {
+  const authority = provinceCode
+    ? provinceOf(provinceCode).authority
+    : "本省教育考试院";
+  return {
+    stance: "unsure",
+    say: [
+      `这个问题我没有找到可靠的答案，不想乱说。政策请以${authority}和学校招生章程为准。`,
+      /专业(怎么样|咋样|好|学|就业)/.test(text)
+        ? "专业介绍只收录了本科专业，可以试试它的全名。"
+        : "也可以换个说法，或写出学校、专业的全名。我能回答位次、分数线、专业和志愿规则。",
+    ],
+    followUps: ["志愿怎么填", "平行志愿是什么意思"],
+  };
+}
+
+function knowledgeReply(question: Question, desk: Desk): Reply {
+  const matches = searchKnowledge(question, desk);
+  const [best, ...others] = matches;
+  if (!best) return noAnswer(question);
+  const sure = sureReply(matches);
+  const related = others
+    .map(({ entry }) => entry.question)
+    .filter((title) => !sure?.say.includes(`**${title}**`));
+  if (sure) return { ...sure, followUps: related };
+  return mergeReplies([
+    {
+      say: ["我不太确定你的意思。高考志愿方面，最接近的是这一条："],
+      ask:
+        related.length > 0
+          ? "如果不是这个，你想问的是下面哪一个？"
+          : "如果不是这个，请换个说法再问一次。",
+      choices: related.map((label) => ({ label, send: label })),
+    },
+    entryReply(best.entry),
+  ]);
 }
 
 export async function answerPolicy(
@@ -64,45 +128,24 @@ export async function answerPolicy(
   desk: Desk,
 ): Promise<Reply> {
   const colleges = collegesOf(question, desk);
-  const ownRules =
-    colleges.length > 0 &&
-    `${listed(colleges)}自己的规定我没有收录，请查它当年的招生章程。`;
-  const [best, ...others] = searchKnowledge(question, desk);
-  const related = others.map(({ entry }) => entry.question);
-  if (!best) {
-    const { provinceCode } = question.candidate;
-    const authority = provinceCode
-      ? provinceOf(provinceCode).authority
-      : "本省教育考试院";
-    return {
-      stance: "unsure",
+  const majors = await Promise.all(
+    question.fields.map(({ codes: [code = ""] }) =>
+      desk.source.majorDetail(code),
+    ),
+  );
+  return mergeReplies([
+    {
       say: [
-        ownRules ||
-          `这个问题我没有找到可靠的答案，不想乱说。政策请以${authority}和学校招生章程为准。`,
-        "也可以换个说法，或者问我位次、分数线、专业和志愿规则。",
+        colleges.length > 0 &&
+          `${listed(colleges)}自己的规定我没有收录，请查它当年的招生章程。`,
       ],
+    },
+    earlyRouteReply(question, desk) ?? knowledgeReply(question, desk),
+    {
+      say: majors.map(
+        (major) => major?.caution && `关于${major.name}：${major.caution}`,
+      ),
       cards: [factsCard(colleges)],
-      followUps: ["填志愿从哪里开始", "平行志愿是什么意思"],
-    };
-  }
-
-  const { say, cards = [] } = entryReply(best.entry);
-  const reply = {
-    say,
-    notes: [ownRules],
-    cards: [...cards, factsCard(colleges)],
-  };
-  if (best.confidence >= CONFIDENT) return { ...reply, followUps: related };
-  return {
-    ...reply,
-    say: [
-      `我不太确定你的意思，最接近的问题是「${best.entry.question}」`,
-      ...say,
-    ],
-    ask:
-      related.length > 0
-        ? "如果不是这个，你想问的是下面哪一个？"
-        : "如果不是这个，请换个说法再问一次。",
-    choices: related.map((label) => ({ label, send: label })),
-  };
+    },
+  ]);
 }

@@ -15,11 +15,8 @@ import { comingExamYear } from "@/lib/admission/years";
 import type { Candidate } from "../question";
 import { type Desk, mergeReplies, type Reply } from "./desk";
 
-export const hasFigure = ({ score, rank }: Candidate): boolean =>
-  score !== undefined || rank !== undefined;
-
 export const ASK_PROVINCE = {
-  ask: "你是哪个省的考生？",
+  ask: "你是哪个省份的考生？",
   choices: PROVINCES.map(({ name }) => ({
     label: name,
     send: `我是${name}考生`,
@@ -51,8 +48,11 @@ export async function forEachPool(
   reply: (pool: Pool) => Promise<Reply>,
 ): Promise<Reply> {
   const pools = poolsOf(candidate, desk);
-  const merged = mergeReplies(await Promise.all(pools.map(reply)));
-  if (pools.length === 1) return merged;
+  const replies = await Promise.all(pools.map(reply));
+  // 计算机 has no history lines, so a candidate who asks about it need not be asked for a track.
+  const useful = replies.filter(({ isBlank }) => !isBlank);
+  const merged = mergeReplies(useful.length > 0 ? useful : replies);
+  if (useful.length < 2) return merged;
   const names = pools.map(({ track }) => TRACK_NAMES[track]);
   return {
     ...merged,

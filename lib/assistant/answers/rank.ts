@@ -12,10 +12,11 @@ import { formatCount } from "@/lib/format";
 
 import type { RankCard } from "../answer";
 import type { Candidate, Question } from "../question";
-import type { Desk, Reply } from "./desk";
-import { ASK_FIGURE, ASK_PROVINCE, forEachPool, hasFigure } from "./pools";
+import { type Desk, mergeReplies, type Reply } from "./desk";
+import { ASK_FIGURE, ASK_PROVINCE, forEachPool } from "./pools";
 import { poolName, SOURCES } from "./wording";
 import { yearsToShow } from "./years";
+import { hasFigure } from "../understand/candidate";
 
 function describeRankOfScore(table: RankTable, score: number): string {
   const found = rankOfScore(table, score);
@@ -87,8 +88,8 @@ async function rankIn(
     notes: [
       isEstimated &&
         `${province.name}的位次表由第三方推算，只适用于普通类，这里的位次都是估算。`,
-      question.years.length === 0 &&
-        "同一分数每年的位次不同，填志愿请以成绩单上的位次为准。",
+      candidate.rank === undefined &&
+        "同一分数每年的位次不同，不同年份的分数不能直接比。填志愿请以成绩单上的位次为准，告诉我位次就能换算同位分。",
     ],
     cards: [
       {
@@ -132,5 +133,14 @@ export async function answerRank(
       say: [`我可以用${province.name}的一分一段表，把分数和位次互相换算。`],
       ...ASK_FIGURE,
     };
-  return forEachPool(candidate, desk, (pool) => rankIn(pool, question, desk));
+  const others = (question.otherScores ?? [])
+    .filter((score) => score <= province.maxScore)
+    .map((score) => ({ ...question, candidate: { score } }));
+  return forEachPool(candidate, desk, async (pool) =>
+    mergeReplies(
+      await Promise.all(
+        [question, ...others].map((each) => rankIn(pool, each, desk)),
+      ),
+    ),
+  );
 }

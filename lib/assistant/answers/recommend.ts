@@ -7,17 +7,12 @@ import { inChinese as t } from "@/lib/i18n";
 
 import type { CollegeRow } from "../answer";
 import type { Question } from "../question";
+import { hasFigure } from "../understand/candidate";
 import { describeWishes } from "../wishes";
 import { type Desk, mergeReplies, type Reply } from "./desk";
 import { collegesCard } from "./lines";
 import { sideRemarks } from "./policy";
-import {
-  ASK_FIGURE,
-  ASK_PROVINCE,
-  forEachPool,
-  hasFigure,
-  profileOf,
-} from "./pools";
+import { ASK_FIGURE, ASK_PROVINCE, forEachPool, profileOf } from "./pools";
 import { type Entry, shortlist } from "./shortlist";
 import { caveats, describeStanding } from "./standing";
 import { risingLines } from "./threshold";
@@ -32,16 +27,15 @@ const conditionsOf = ({ wishes, fields }: Question) =>
 /** The few of each band that a chat has room for. Asking for one band shows more of it. */
 export function shownEntries(
   entries: readonly Entry[],
-  { aspect }: Pick<Question, "aspect">,
+  { aspect, page = 0 }: Pick<Question, "aspect" | "page">,
 ): Entry[] {
   const of = (band?: Band) =>
     entries.filter(({ row }) => row.standing === band);
   const asked = BANDS.find((band) => band === aspect);
-  if (asked && of(asked).length > 0) return of(asked).slice(0, 8);
-  return [
-    ...BANDS.flatMap((band) => of(band).slice(0, 3)),
-    ...of(undefined).slice(0, 8),
-  ];
+  const pageOf = (band: Band | undefined, size: number) =>
+    of(band).slice(page * size, (page + 1) * size);
+  if (asked && of(asked).length > 0) return pageOf(asked, 8);
+  return [...BANDS.flatMap((band) => pageOf(band, 3)), ...pageOf(undefined, 8)];
 }
 
 /** Lists colleges under 冲, 稳 and 保, in words and as cards. */
@@ -147,7 +141,14 @@ async function recommendIn(
   const kind = conditions
     ? `按「${conditions}」来挑，可以看这些院校`
     : `可以看这些${t(`terms.level.${report.level}`)}院校`;
-  const list = bandedReply(shownEntries(entries, question), pool);
+  const shown = shownEntries(entries, question);
+  if (shown.length === 0)
+    return {
+      say: [
+        "挑出来的就是这些了。可以换个地区或专业再问，或者到「志愿」页生成报告，查看每一档的全部院校。",
+      ],
+    };
+  const list = bandedReply(shown, pool);
   const lacksSafe =
     report.mode === "banded" &&
     !entries.some(({ row }) => row.standing === "safe");
@@ -175,7 +176,7 @@ async function recommendIn(
       !wishes.ownership &&
         entries.some(({ row }) => row.college.ownership !== "public") &&
         "只要公办",
-      question.aspect !== "safe" && "多推荐几所保底的",
+      "换一批",
     ],
   };
 }
@@ -199,7 +200,7 @@ export async function answerRecommend(
   }
   if (!hasFigure(candidate))
     return {
-      say: [`知道成绩，我就能按位次把学校分成冲、稳、保三档。${noted}`],
+      say: [`知道你的分数或位次，我就能把学校分成冲、稳、保三档。${noted}`],
       ...ASK_FIGURE,
     };
   const reply = await forEachPool(candidate, desk, (pool) =>

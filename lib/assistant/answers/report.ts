@@ -9,11 +9,12 @@ import { formatCount } from "@/lib/format";
 import { inChinese as t } from "@/lib/i18n";
 
 import type { Question } from "../question";
+import { hasFigure } from "../understand/candidate";
 import { describeWishes, meetsWishes } from "../wishes";
 import { answerChance, judge } from "./chance";
 import { collegesOf, type Desk, mergeReplies, type Reply } from "./desk";
 import { collegesCard } from "./lines";
-import { hasFigure, poolsOf } from "./pools";
+import { poolsOf } from "./pools";
 import {
   answerRecommend,
   bandedReply,

@@ -1,15 +1,20 @@
 import compact from "lodash/compact";
+import groupBy from "lodash/groupBy";
 import uniq from "lodash/uniq";
+import without from "lodash/without";
 
 import { provinceOf } from "@/lib/admission/provinces";
+import { DATA_YEARS } from "@/lib/admission/years";
+import { inChinese } from "@/lib/i18n";
 
 import type { Answer, Card } from "../answer";
+import { cardTitle } from "../plain-text";
 import type { Ambiguity, Intent, Question } from "../question";
 import { answerChance } from "./chance";
 import { answerCollege } from "./college";
 import { answerCollegeList } from "./college-list";
 import { answerCompare } from "./compare";
-import { answerControlLine } from "./control-lines";
+import { answerControlLine, answerFromLineGap } from "./control-lines";
 import {
   answerCrisis,
   answerDistress,
@@ -19,12 +24,19 @@ import {
 import { answerCutoff } from "./cutoff";
 import { type Desk, mergeReplies, type Reply } from "./desk";
 import { answerMajor } from "./major";
-import { answerPolicy, entryReplyById } from "./policy";
+import {
+  answerPolicy,
+  entryReplyById,
+  searchKnowledge,
+  sureReply,
+} from "./policy";
 import { answerRank } from "./rank";
 import { answerRecommend } from "./recommend";
 import { answerReport } from "./report";
 import { listed } from "./wording";
 import { missingYearsNote } from "./years";
+import { clean } from "../understand/clean";
+import { readMood } from "../understand/mood";
 
 const ANSWERERS: Record<
   Intent,
@@ -125,9 +137,8 @@ function clarify(
   }
   if (assumed)
     return {
-      say: [],
-      notes: [
-        `「${typed}」我按${first.name}理解，它也可能指${listed(others)}。`,
+      say: [
+        `「${typed}」我按${first.name}理解${others.length > 0 ? `，它也可能指${listed(others)}` : ""}。`,
       ],
       followUps: others.map(({ name }) => name),
     };
@@ -143,65 +154,90 @@ function clarify(
   };
 }
 
-/** Drops empty cards, and joins lists of colleges that share a title. */
+/** Drops empty cards, and joins those that would have the same heading and source. */
 function tidyCards(cards: readonly Card[]): Card[] {
-  const tidied: Card[] = [];
-  for (const card of cards) {
-    const twin = tidied.find(
-      (other) =>
-        other.kind === "colleges" &&
-        card.kind === "colleges" &&
-        other.title === card.title,
-    );
-    if (twin?.kind === "colleges" && card.kind === "colleges")
-      twin.rows = [...twin.rows, ...card.rows];
-    else if (card.rows.length > 0) tidied.push({ ...card });
-  }
-  return tidied;
+  const groups = groupBy(
+    cards.filter(({ rows }) => rows.length > 0),
+    (card) => card.kind + cardTitle(inChinese, card) + card.source,
+  );
+  // The cards of a group are of one kind, so their rows are too.
+  return Object.values(groups).map(
+    (twins) =>
+      ({
+        ...twins[0],
+        rows: twins.flatMap(({ rows }): unknown[] => rows),
+      }) as Card,
+  );
+}
+
+async function mainReply(question: Question, desk: Desk): Promise<Reply> {
+  const { candidate, years, text } = question;
+  const intent = answerableIntent(question);
+  const answer = async (asked: Question) =>
+    refuseFigure(asked, desk) ?? ANSWERERS[intent](asked, desk);
+  const reply = await (candidate.lineGap && USES_FIGURE.includes(intent)
+    ? answerFromLineGap(question, candidate.lineGap, desk, answer)
+    : answer(question));
+
+  // 今年位次2万，相当于24年多少分 asks nothing of this year.
+  const convertsRank =
+    intent === "rank" &&
+    candidate.rank !== undefined &&
+    years.some((year) => DATA_YEARS.includes(year));
+  const missingYears =
+    LOOKS_UP_A_YEAR.includes(intent) &&
+    !convertsRank &&
+    missingYearsNote(question, desk.context.today);
+  const isUpset = intent !== "distress" && readMood(clean(text)) === "distress";
+  return {
+    ...reply,
+    say: [
+      isUpset && "先别急，路比你现在想的多，我们一步一步看。",
+      missingYears,
+      ...reply.say,
+    ],
+    notes: [
+      ...(reply.notes ?? []),
+      isUpset && "心里一直很难受的话，可以拨打心理援助热线 12356。",
+    ],
+  };
 }
 
 export async function respond(question: Question, desk: Desk): Promise<Answer> {
   const { ambiguities, colleges } = question;
-  const intent = answerableIntent(question);
   const isAnswered = ({ options }: Ambiguity) =>
     options.some((option) => colleges.some(({ id }) => id === option.id));
-  const replies = ambiguities.map((ambiguity) =>
-    clarify(ambiguity, isAnswered(ambiguity)),
+  // With its only college unknown, any figure would answer a different question.
+  const isCollegeUnknown = ambiguities.length > 0 && colleges.length === 0;
+  const main = isCollegeUnknown
+    ? question.intent === "policy" && sureReply(searchKnowledge(question, desk))
+    : await mainReply(question, desk);
+  const reply = mergeReplies(
+    compact([
+      ...ambiguities.map((ambiguity) =>
+        clarify(ambiguity, isAnswered(ambiguity)),
+      ),
+      main,
+    ]),
   );
-  // With its only college unknown, any answer would be to a different question.
-  if (ambiguities.length === 0 || colleges.length > 0) {
-    const main =
-      refuseFigure(question, desk) ?? (await ANSWERERS[intent](question, desk));
-    replies.push({
-      ...main,
-      say: [
-        LOOKS_UP_A_YEAR.includes(intent) &&
-          missingYearsNote(question, desk.context.today),
-        ...main.say,
-      ],
-    });
-  }
 
-  const {
-    say,
-    notes = [],
-    ask,
-    cards = [],
-    choices = [],
-    followUps = [],
-    stance,
-  } = mergeReplies(replies);
+  const cards = tidyCards(compact(reply.cards));
+  const shown = uniq(
+    cards.flatMap((card) =>
+      card.kind === "colleges"
+        ? card.rows.map(({ college }) => college.name)
+        : [],
+    ),
+  );
   return {
-    question,
-    stance: ask ? "asking" : (stance ?? "answered"),
-    text: compact([...uniq(say), ask]).join("\n\n"),
-    notes: uniq(compact(notes)),
-    cards: tidyCards(compact(cards)),
-    choices,
-    followUps: ask
+    question: { ...question, shown },
+    stance: reply.ask ? "asking" : (reply.stance ?? "answered"),
+    text: compact([...uniq(reply.say), reply.ask]).join("\n\n"),
+    notes: uniq(compact(reply.notes)),
+    cards,
+    choices: reply.choices ?? [],
+    followUps: reply.ask
       ? []
-      : uniq(compact(followUps))
-          .filter((text) => text !== question.text)
-          .slice(0, 3),
+      : without(uniq(compact(reply.followUps)), question.text).slice(0, 3),
   };
 }

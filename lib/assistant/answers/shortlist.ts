@@ -1,3 +1,4 @@
+import difference from "lodash/difference";
 import sortBy from "lodash/sortBy";
 import uniqBy from "lodash/uniqBy";
 
@@ -26,12 +27,8 @@ export interface Entry {
   tuition: number | null;
 }
 
-const titlesOf = (admissions: Admissions, fields: readonly Field[] = []) =>
-  new Set(
-    fields.flatMap(({ codes }) =>
-      codes.flatMap((code) => admissions.titlesIn(code)),
-    ),
-  );
+const majorsIn = (admissions: Admissions, fields: readonly Field[] = []) =>
+  admissions.majorsIn(fields.flatMap(({ codes }) => codes));
 
 export function wishedOffers(
   { offers, scale }: Admissions,
@@ -43,12 +40,12 @@ export function wishedOffers(
 }
 
 export function wantedMajors(admissions: Admissions, question: Question) {
-  const wanted = titlesOf(admissions, question.fields);
-  const avoided = titlesOf(admissions, question.wishes.avoidedFields);
-  return wishedOffers(admissions, question).flatMap(({ college, majors }) =>
-    majors
-      .filter(({ title }) => wanted.has(title) && !avoided.has(title))
-      .map((major) => ({ college, major })),
+  const wanted = majorsIn(admissions, question.fields);
+  const avoided = majorsIn(admissions, question.wishes.avoidedFields);
+  return wishedOffers(admissions, question).flatMap(({ college }) =>
+    difference(wanted.get(college), avoided.get(college) ?? []).map(
+      (major) => ({ college, major }),
+    ),
   );
 }
 
@@ -153,7 +150,9 @@ export function shortlist(
     return { report, entries: entriesByMajor(admissions, profile, question) };
 
   const avoided = new Set(
-    [...titlesOf(admissions, wishes.avoidedFields)].map(({ name }) => name),
+    [...majorsIn(admissions, wishes.avoidedFields).values()]
+      .flat()
+      .map(({ title }) => title.name),
   );
   const items = budget
     ? report.items.filter(({ matchScore }) => matchScore > 0)

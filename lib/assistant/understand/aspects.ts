@@ -8,7 +8,7 @@ const OF_A_PROGRAMME: Aspects = [
   ["tuition", /学费|多少钱|收费|贵(吗|不|么)|费用/],
   [
     "subjects",
-    /选科|选考|科目要求|(要|必须|得|需要|用)(不要)?选|[没不未]选|不学(化学|T)|选(什么|啥|哪[些几]?)[门科]|T(能|可以)(不能)?(报|学|读)?M/,
+    /选科|选考|科目要求|(要|必须|得|需要|用)(不要)?选|[没不未]选|不学(化学|T)|选(什么|啥|哪[些几]?)[门科]|T的?,?(能|可以|能不能)(报|学|读)?C?M/,
   ],
 ];
 
@@ -39,10 +39,10 @@ const OF_A_MAJOR: Aspects = [
   ...OF_A_PROGRAMME,
   ["duration", /几年|学制|多久|多少年|[四五]年/],
   ["degree", /学位|属于|门类|[哪什][类么]学科/],
-  ["members", /包[括含]|(哪些|什么|啥)专业|专业有/],
+  ["members", /包[括含]|有(哪些|什么|啥)专业|专业有哪/],
   [
     "careers",
-    /就业|工作|出来|毕业|前景|前途|出路|去向|考公|考编|工资|薪|收入|挣|赚/,
+    /就业|工作|出来|毕业|前景|前途|出路|去向|考公|考编|工资|薪|收入|挣|赚|能[干做]|岗位/,
   ],
 ];
 
@@ -99,6 +99,10 @@ const ASPECTS: Partial<Record<Intent, Aspects>> = {
   report: OF_A_REPORT,
 };
 
+export const aspectCues = (intent: Intent): RegExp[] =>
+  ASPECTS[intent]?.map(([, cue]) => cue) ?? [];
+
 export function readAspect(intent: Intent, shape: string): Aspect | undefined {
+  if (intent === "recommend" && /冲.*保|保.*冲/.test(shape)) return undefined;
   return ASPECTS[intent]?.find(([, cue]) => cue.test(shape))?.[0];
 }

@@ -1,4 +1,5 @@
 import isUndefined from "lodash/isUndefined";
+import omit from "lodash/omit";
 import omitBy from "lodash/omitBy";
 
 import type { Profile } from "@/lib/admission/profile";
@@ -6,7 +7,8 @@ import { findSubject } from "@/lib/admission/subjects";
 
 import type { Context } from "../context";
 import type { Candidate, Intent } from "../question";
-import { type Placed, termsOf, type Word } from "./words";
+import { readLineGap } from "./line-gap";
+import { type Placed, shapeOf, termsOf, type Word } from "./words";
 
 const known = (candidate: Candidate): Candidate =>
   omitBy(candidate, isUndefined);
@@ -40,10 +42,13 @@ export function readCandidate(
     droppedSubject: dropped ? findSubject(dropped) : undefined,
     score: ownFigure(termsOf(words, "score")),
     rank: ownFigure(termsOf(words, "rank")),
+    lineGap: /[SR]/.test(shapeOf(words))
+      ? undefined
+      : readLineGap(shapeOf(words)),
   });
 }
 
-export function candidateOf({
+function candidateOf({
   provinceCode,
   track,
   subjects,
@@ -59,8 +64,8 @@ export function candidateOf({
   });
 }
 
-const hasFigure = ({ score, rank }: Candidate) =>
-  score !== undefined || rank !== undefined;
+export const hasFigure = ({ score, rank, lineGap }: Candidate): boolean =>
+  (score ?? rank ?? lineGap) !== undefined;
 const isHumanities = ({ track }: Candidate) =>
   track === "history" || track === "arts";
 
@@ -119,5 +124,9 @@ export function completeCandidate(
   // A rank given in reply refines the score before it; anywhere else it stands alone.
   if (stated.rank !== undefined && (!isFragment || intent === "rank"))
     delete kept.score;
-  return { ...kept, ...stated };
+  if (hasFigure(stated)) delete kept.lineGap;
+  return {
+    ...(stated.lineGap ? omit(kept, "score", "rank") : kept),
+    ...stated,
+  };
 }

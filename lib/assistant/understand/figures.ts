@@ -20,11 +20,11 @@ const FIGURE = new RegExp(
 );
 
 const OTHER_UNIT =
-  /^([个所门科岁度米斤人天次号月日条种倍字%+]|cm|kg|公分|厘米|公斤|公里|小时|分钟|年)/;
+  /^([个所门科岁度米克斤人天次号月日条种倍字%+]|cm|kg|公分|厘米|公斤|公里|小时|分钟|年)/;
 const RANK_BEFORE =
   /(位次|排名|排位|名次|省排|市排|区排|位|排|第|前|全省|全市|全区)(是|为|在|到|大概|大约|约|才|只有|改成|换成|,)*$/;
 const RANK_AFTER =
-  /^(多|来|左右|出头)?(名(?![次单校额])|位(?!次)|的(位次|排名|名次|排位))/;
+  /^(多|来|左右|出头)?(名(?![次单校额])|位(?!次|一体)|的(位次|排名|名次|排位))/;
 const SCORE_BEFORE =
   /(考了?|考到|总分|分数|成绩|估分|模考?|裸分)(是|为|才|只有|大概|改成|换成|,)*$/;
 const PART_SCORE_BEFORE =
@@ -43,9 +43,14 @@ function classify(
   const isCalledRank =
     RANK_AFTER.test(after) || (RANK_BEFORE.test(before) && !hasPoints);
 
+  const isPoints =
+    value === 211 &&
+    hasPoints &&
+    /(考了?|T|只有|才),?$/.test(before) &&
+    !/^分[最高低]/.test(after);
   if (
     (value === 985 || value === 211) &&
-    !hasPoints &&
+    !isPoints &&
     !RANK_AFTER.test(after) &&
     !/(位次|第)$/.test(before)
   ) {
@@ -89,7 +94,7 @@ function classify(
     return { kind: "fee", value };
   if (
     /^(多|来)?[元块]/.test(after) ||
-    /(月薪|年薪|工资|花了?|收费|交)$/.test(before)
+    /(月薪|年薪|工资|花了?|收费|交|给|收)$/.test(before)
   )
     return undefined;
   if (
@@ -111,7 +116,7 @@ function classify(
       isSmallWord ||
       /^[般样下定直点些起本]/.test(after.slice(0, value < 10 ? 1 : 0));
     const isOtherRanking =
-      /(全国|世界|年级|班里?|班级|全校|学校|qs|软科)(排名|排)?[第前]?$/.test(
+      /(全国|中国|世界|年级|班里?|班级|全校|学校|qs|软科)(排名|排)?[第前]?$/.test(
         before,
       );
     return isIdiom || isOtherRanking || value < 1 || value > MAX_RANK

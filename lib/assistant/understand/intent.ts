@@ -9,17 +9,23 @@ import {
   ASKS_LIST,
   ASKS_MEANING,
   ASKS_RANK,
+  ASKS_THRESHOLD,
   CONTROL_LINE,
   IN_DOMAIN,
+  OTHER_ROUTE,
   POLICY_TOPIC,
   WHY_LISTED,
 } from "./cues";
+import { readLineGap } from "./line-gap";
 import { OTHER_TOPIC } from "./mood";
+import { residue, WISH } from "./residue";
 
 export interface Evidence {
   shape: string;
   /** Whether a report, or a list that was just recommended, is there to ask about. */
   hasList: boolean;
+  /** Whether the profile or an earlier turn gives a score or rank. */
+  knowsFigure: boolean;
   /** How well the knowledge base answers the sentence. */
   knowledge: "sure" | "maybe" | "none";
 }
@@ -27,8 +33,10 @@ export interface Evidence {
 const count = (shape: string, mark: string) => shape.split(mark).length - 1;
 const hasFigure = (shape: string) => /[SR]/.test(shape);
 
-function aboutColleges({ shape, hasList }: Evidence): Intent {
-  const asksChance = ASKS_CHANCE.test(shape);
+function aboutColleges({ shape, hasList, knowsFigure }: Evidence): Intent {
+  const asksChance =
+    ASKS_CHANCE.test(shape) ||
+    /想(上|考|去|报|进)(P的)?C(的?M|学M)?(专业)?$/.test(shape);
   const asksLine =
     ASKS_LINE.test(shape) || /(最低|录取|要|[PT].*)排名/.test(shape);
   const fact = readAspect("college", shape);
@@ -45,55 +53,106 @@ function aboutColleges({ shape, hasList }: Evidence): Intent {
     !/稳|把握|希望|概率|机会|能[上进]哪/.test(shape)
   )
     return "compare";
-  if (hasFigure(shape)) return "chance";
+  if (hasFigure(shape) || readLineGap(shape)) return "chance";
   if (POLICY_TOPIC.test(shape)) return "policy";
   if (asksLine)
     return /我[^,]{0,6}(分|位次|成绩).*(能|够|差)|差(多少|几)分/.test(shape)
       ? "chance"
       : "cutoff";
-  if (fact && !(asksChance && fact === "offerings")) return "college";
+  if (fact === "offerings" && knowsFigure && /能|可以|够/.test(shape))
+    return "chance";
+  if (fact) return "college";
   if (asksChance) return "chance";
   if (count(shape, "C") > 1) return "compare";
-  return /[TY]|C.*P|P(的?考生|,)/.test(shape) ? "cutoff" : "college";
+  return /[TY]|C.*P|P(的?考生|,)/.test(shape) &&
+    residue(shape, /招生?|情况|往年|历年/).length < 3
+    ? "cutoff"
+    : "college";
 }
 
-function aboutTheCandidate({ shape, knowledge }: Evidence): Intent {
+function aboutTheCandidate(evidence: Evidence): Intent {
+  const { shape, knowledge } = evidence;
   const asksAdvice = ASKS_ADVICE.test(shape) || ASKS_LIST.test(shape);
-  if (/艺考|艺术生|美术生|体育生|单招|春考|专升本/.test(shape)) return "policy";
-  if (POLICY_TOPIC.test(shape) && !asksAdvice && knowledge !== "none")
+  // In 位次2万想学医, 位次 only labels the figure.
+  const asksRank = ASKS_RANK.test(
+    shape.replace(
+      /(位次|排名|排位|名次|省排)[^,A-Z]{0,3},?R|R的?(位次|排名|名次)|分数[^,A-Z]{0,2}S|这个?(分数|位次|排名)/g,
+      "",
+    ),
+  );
+
+  if (OTHER_ROUTE.test(shape)) return "policy";
+  if (asksAdvice && !ASKS_THRESHOLD.test(shape)) return "recommend";
+  if (POLICY_TOPIC.test(shape) && knowledge !== "none") return "policy";
+  if (/满分|总分(是|为)/.test(shape) && !asksRank && knowledge === "sure")
     return "policy";
-  if (asksAdvice) return "recommend";
   if (CONTROL_LINE.test(shape) || /[过上压]线|过了?([一二]本|本科)/.test(shape))
     return "controlLine";
   if (count(shape, "M") > 1 && ASKS_COMPARISON.test(shape)) return "compare";
-  // In 位次2万想学医, 位次 only labels the figure.
-  const asked = shape.replace(
-    /(位次|排名|排位|名次|省排)[^,A-Z]{0,3},?R|R的?(位次|排名|名次)|分数[^,A-Z]{0,2}S/g,
-    "",
-  );
-  return ASKS_RANK.test(asked) ? "rank" : "recommend";
+  if (asksRank) return "rank";
+  // A number in a sentence about something else is no exam result: 身高155能学护理吗.
+  const isAside =
+    !/[PT]/.test(shape) &&
+    residue(
+      shape,
+      WISH,
+      ASKS_CHANCE,
+      /怎么办|咋办|高考|今年|成绩|估|模|儿子|女儿|闺女|娃|考砸|没考好|[上才就]/,
+    ).length > 3;
+  return isAside && !/[考估]了?S/.test(shape)
+    ? readIntent({ ...evidence, shape: shape.replace(/[SR]/g, "#") })
+    : "recommend";
 }
 
-function aboutMajors({ shape }: Evidence): Intent {
+function aboutMajors({ shape, knowsFigure }: Evidence): Intent {
   if (
     count(shape, "M") > 1 &&
     ASKS_COMPARISON.test(shape) &&
     !ASKS_LIST.test(shape)
   )
     return "compare";
-  if (ASKS_LINE.test(shape) && !ASKS_ADVICE.test(shape)) return "cutoff";
-  if (/(什么|啥|哪些|哪个)专业|该?[学读](什么|啥)/.test(shape)) return "major";
+  if (
+    ASKS_THRESHOLD.test(shape) ||
+    (ASKS_LINE.test(shape) &&
+      !ASKS_ADVICE.test(shape) &&
+      !ASKS_MEANING.test(shape))
+  )
+    return "cutoff";
+  if (
+    /(什么|啥|哪些|哪个)专业|该?[学读](什么|啥)|毕业|出来|岗位|单位|工作|什么证/.test(
+      shape,
+    ) &&
+    !/学校|大学|院校/.test(shape)
+  )
+    return "major";
   if (ASKS_ADVICE.test(shape) && !/推荐(吗|么|不|[学读报])/.test(shape))
+    return "recommend";
+  if (
+    knowsFigure &&
+    /^(我|孩子)?(想|能|可以|能不能)[学读报上]?M(专业)?(吗|的有哪些)?$/.test(
+      shape,
+    )
+  )
     return "recommend";
   return ASKS_LIST.test(shape) ? "collegeList" : "major";
 }
 
+const KIND_OF_COLLEGE = /[PG]|公办|民办|师范|医学院|财经|省内/;
+const ABOUT_MY_CHOICES =
+  /学校|大学|院校|高校|本科|专科|志愿|保底|冲|稳|(我|这个?).*(分|成绩|位次|能[上报])|^(有什么|有啥|求|帮我|给我)?推荐(一?下|几[个所])?$|^那?还?能[上报去](什么|啥|哪)/;
+
 function aboutNothingNamed({ shape, knowledge }: Evidence): Intent {
   const asksMeaning = ASKS_MEANING.test(shape);
-  const asksFigure = /多少|几分|多高|[PY]/.test(shape) && !asksMeaning;
-  const asksAdvice = ASKS_ADVICE.test(shape);
-  const namesAKind = /[PG]|公办|民办|师范|医学院|财经|省内/.test(shape);
+  const asksFigure = /多少|几分|多高|最低|[PY]/.test(shape) && !asksMeaning;
+  const asksAdvice = ASKS_ADVICE.test(shape) && !ASKS_THRESHOLD.test(shape);
+  const namesAKind = KIND_OF_COLLEGE.test(shape);
 
+  if (readLineGap(shape))
+    return /P|\d/.test(shape) &&
+      !asksMeaning &&
+      (knowledge !== "sure" || /P/.test(shape))
+      ? "recommend"
+      : "policy";
   if (
     /G|公办|师范|医学院/.test(shape) &&
     ASKS_LINE.test(shape) &&
@@ -104,56 +163,69 @@ function aboutNothingNamed({ shape, knowledge }: Evidence): Intent {
   if (
     CONTROL_LINE.test(shape) &&
     !asksMeaning &&
-    (asksFigure || /我.*过/.test(shape) || shape.length < 5) &&
-    !/[超过压高低].*(能|怎么|咋)/.test(shape)
-  ) {
+    (asksFigure || /我.*过/.test(shape) || shape.length < 5)
+  )
     return "controlLine";
-  }
   if (/^[PTY,的]+(录取)?分数线(是?多少)?$/.test(shape)) return "controlLine";
-  const isAboutColleges =
-    namesAKind ||
-    /学校|大学|院校|高校|本科|专科|志愿|保底|冲|稳|我.*(分|能[上报])|^(有什么|有啥|求|帮我|给我)?推荐(一?下|几[个所])?$|^那?能[上报去](什么|啥|哪)/.test(
+
+  const asksForColleges =
+    /推荐|帮我|P|(能|可以)[上报去](什么|啥|哪)|(什么|啥|哪些)(学校|大学)/.test(
       shape,
     );
+  const isAboutMajors = /专业/.test(shape) && !/学校|大学|院校/.test(shape);
   if (
     asksAdvice &&
-    isAboutColleges &&
-    (knowledge !== "sure" ||
-      /推荐|我|帮|P|(什么|啥|哪些)(学校|大学)/.test(shape))
+    !isAboutMajors &&
+    (namesAKind || ABOUT_MY_CHOICES.test(shape)) &&
+    (knowledge !== "sure" || asksForColleges)
   )
     return "recommend";
   if (
     ASKS_LIST.test(shape) &&
     namesAKind &&
     !asksMeaning &&
+    !isAboutMajors &&
     !/还是|[和跟与].*哪个|志愿/.test(shape)
   )
     return "collegeList";
+  if (/(排名前|最好的|顶尖的?).{0,4}(大学|高校)|十大名校/.test(shape))
+    return "collegeList";
   if (
     /(我|孩子|[PT]).*(位次|排名|名次|排多少|排第几|一分一段)/.test(shape) &&
-    !asksMeaning
+    !asksMeaning &&
+    residue(shape, ASKS_RANK).length < 4
   )
     return "rank";
-  return knowledge === "sure" || IN_DOMAIN.test(shape) || knowledge === "maybe"
-    ? "policy"
-    : "offTopic";
+  // 河南理科 or 想去北京 is the start of a request for colleges.
+  if (
+    /[PT]|想|只|不/.test(shape) &&
+    !/吗|有/.test(shape) &&
+    residue(shape, WISH) === ""
+  )
+    return "recommend";
+  return knowledge !== "none" || IN_DOMAIN.test(shape) ? "policy" : "offTopic";
 }
 
 /** What a whole sentence asks for. The names in it decide first, then its figures, then its wording. */
 export function readIntent(evidence: Evidence): Intent {
   const { shape, hasList, knowledge } = evidence;
+  const isOurs =
+    /高考|志愿|专业|录取|招生|分数线|位次|体检|[PT],?[SR]|[学读]M|C.*(多少分|能[上进])/.test(
+      shape,
+    ) || POLICY_TOPIC.test(shape);
+  if (OTHER_TOPIC.test(shape) && !isOurs) return "offTopic";
   if (shape.includes("C")) return aboutColleges(evidence);
-  if (
-    OTHER_TOPIC.test(shape) &&
-    !IN_DOMAIN.test(shape.replace(/M(?!专业)/g, ""))
-  )
-    return "offTopic";
   if (hasFigure(shape)) return aboutTheCandidate(evidence);
-  if (hasList && ABOUT_THE_LIST.test(shape) && !POLICY_TOPIC.test(shape))
+  if (
+    hasList &&
+    ABOUT_THE_LIST.test(shape) &&
+    !POLICY_TOPIC.test(shape) &&
+    !/意思|什么是|怎么算/.test(shape)
+  )
     return "report";
   if (
     POLICY_TOPIC.test(shape) &&
-    (knowledge !== "none" || !shape.includes("M"))
+    (knowledge === "sure" || !shape.includes("M"))
   )
     return "policy";
   return shape.includes("M")

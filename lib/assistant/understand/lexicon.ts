@@ -10,6 +10,7 @@ import type { NameSearch } from "@/lib/search/name-search";
 
 import { cityOf } from "../wishes";
 import {
+  BARE_NAMES,
   BROAD_FIELDS,
   CITY_GROUPS,
   COLLEGE_GROUPS,
@@ -147,6 +148,10 @@ export function createLexicon(catalogue: Catalogue): Lexicon {
       members: split(names).flatMap(
         (name) => collegeSearch.names.get(name) ?? [],
       ),
+    })),
+    ...entriesOf(BARE_NAMES, (name) => ({
+      kind: "college",
+      options: collegeSearch.names.get(name) ?? [],
     })),
     ...entriesOf(TRACK_WORDS, (track) => ({ kind: "track", track })),
     ...entriesOf(SUBJECT_SETS, subjectsTerm),

@@ -20,6 +20,8 @@ function roleOf({ before, after }: Placed): Role | undefined {
     return "home";
   if (/^的?(考生|人|娃|孩子|高考|高[一二三]|户籍|[男女][生孩])/.test(after))
     return "home";
+  if (/C.{0,3}在$/.test(before) && !/^(吗|么|不|还是|哪里?$|$)/.test(after))
+    return "home";
   if (
     AVOIDED_BEFORE.test(before) ||
     /^(的?不去|不考虑|的?不要|除外|以外)($|,)/.test(after)

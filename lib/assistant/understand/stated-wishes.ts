@@ -12,6 +12,8 @@ const REFUSED =
   /(不太?(想|要|愿意?|打算|考虑|喜欢|接受|看)(学|读|当|做|报|上|去|选)?|不[学读当做报上去]?|别[学报]|除了|排除|讨厌|[读上]不起)$/;
 const REFUSED_AFTER = /^的?(就算了|不要|不考虑|不去|除外|以外|[读上]不起|太贵)/;
 
+const CAREER = /^([当做进去]|考[公电]|国家电网|程序员|码农)/;
+
 const TYPE_WORDS: [CollegeType, RegExp][] = [
   ["normal", /师范|[当做](老师|教师)/],
   ["medical", /医学院|医科大学|医药类/],
@@ -46,7 +48,10 @@ function readHome(shape: string): Wishes["home"] {
 }
 
 function readOwnership(shape: string): Ownership | undefined {
-  if (/民办(也|都)(行|可以|能接受)/.test(shape)) return undefined;
+  if (
+    /民办(也|都)(行|可以|能接受)|民办.*还是.*公办|公办.*还是.*民办/.test(shape)
+  )
+    return undefined;
   const fee = stanceOn(shape, /民办|三本|独立学院/);
   if (stanceOn(shape, /公办/) === "wanted" || fee === "refused")
     return "public";
@@ -67,7 +72,15 @@ export function readFields(words: readonly Word[]): {
 } {
   const fields = { wanted: [] as Field[], refused: [] as Field[] };
   let isRefused = false;
-  for (const { field, before, after } of termsOf(words, "field")) {
+  const named = termsOf(words, "field");
+  for (const { field, text, before, after } of named) {
+    // In 学电气能进电网吗, the career is what is asked about the major, not a second field.
+    if (
+      CAREER.test(text) &&
+      before.includes("M") &&
+      !/(或者?|还是|和)$/.test(before)
+    )
+      continue;
     const continuesList = /M(和|跟|或者?)?$/.test(before);
     if (!continuesList)
       isRefused = REFUSED.test(before) && !/(要不要|想不想).?$/.test(before);

@@ -1,41 +1,56 @@
-import omit from "lodash/omit";
 import uniq from "lodash/uniq";
-import uniqBy from "lodash/uniqBy";
 
-import { provinceOf } from "@/lib/admission/provinces";
 import { CONFIDENT, type QaSearch } from "@/lib/knowledge/qa-search";
 
 import type { Context } from "../context";
-import type { Intent, Question, Wishes } from "../question";
-import { WISH_TOPICS } from "../wishes";
+import type { Intent, Question } from "../question";
 import { readAspect } from "./aspects";
-import { completeCandidate, readCandidate } from "./candidate";
+import { completeCandidate, hasFigure, readCandidate } from "./candidate";
+import { carryOver, type Leaning } from "./carry";
 import { clean } from "./clean";
-import { carryColleges, readColleges } from "./colleges";
+import { readColleges } from "./colleges";
+import { ASKS_IMPRESSION, POLICY_TOPIC } from "./cues";
 import { settleEverydayWords } from "./everyday";
 import { markFigures } from "./figures";
-import { continueIntent, isFragment, restoreSubject } from "./follow-up";
+import {
+  continueIntent,
+  isFragment,
+  LISTS,
+  nameOrdinal,
+  restoreSubject,
+} from "./follow-up";
 import { readIntent } from "./intent";
 import type { Lexicon } from "./lexicon";
 import { readMood } from "./mood";
 import { readPlaces } from "./places";
+import { residue } from "./residue";
 import { segment } from "./segment";
 import { readFields, readWishes } from "./stated-wishes";
 import { markUnlistedNames } from "./unlisted-names";
 import { shapeOf, termsOf, type Word } from "./words";
 
-interface Purpose {
-  intent: Intent;
-  /** How the message leans on the last question: it amends it, or borrows its colleges or its majors. */
-  leaning?: "amends" | "colleges" | "majors";
+const ASIDES: readonly Intent[] = [
+  "crisis",
+  "distress",
+  "smallTalk",
+  "offTopic",
+];
+
+function readWords(text: string, lexicon: Lexicon, today: Date): Word[] {
+  return settleEverydayWords(
+    markFigures(
+      markUnlistedNames(segment(clean(text), lexicon), lexicon),
+      today,
+    ),
+  );
 }
 
 function readPurpose(
   text: string,
   shape: string,
-  { previous, report }: Context,
+  { previous, profile, report }: Context,
   searchQa: QaSearch,
-): Purpose {
+): { intent: Intent; leaning?: Leaning } {
   const mood = readMood(clean(text));
   if (mood === "crisis" || (mood === "smallTalk" && !/[CMSR]/.test(shape)))
     return { intent: mood };
@@ -48,21 +63,29 @@ function readPurpose(
 
   const restored = previous && restoreSubject(shape, previous);
   const [match] = searchQa(text, { limit: 1 });
+  const knowledge = match
+    ? match.confidence >= CONFIDENT
+      ? "sure"
+      : "maybe"
+    : "none";
   const intent = readIntent({
     shape: restored ?? shape,
     hasList:
       report !== undefined ||
       previous?.intent === "recommend" ||
       previous?.intent === "report",
-    knowledge: match
-      ? match.confidence >= CONFIDENT
-        ? "sure"
-        : "maybe"
-      : "none",
+    knowsFigure: profile !== undefined || hasFigure(previous?.candidate ?? {}),
+    knowledge,
   });
-  // 考砸了，480能上什么 is best comforted by its answer.
-  if (mood === "distress" && (intent === "offTopic" || intent === "policy"))
-    return { intent: mood };
+  // 考砸了，480能上什么 and 考砸了要复读吗 are best comforted by their answers.
+  const asksNothing =
+    intent === "offTopic" ||
+    (intent === "policy" &&
+      !(
+        knowledge === "sure" &&
+        (POLICY_TOPIC.test(shape) || /滑档|志愿|专业/.test(shape))
+      ));
+  if (mood === "distress" && asksNothing) return { intent: mood };
   return {
     intent,
     leaning:
@@ -74,110 +97,72 @@ function readPurpose(
   };
 }
 
-const LISTS: readonly Intent[] = ["recommend", "collegeList", "report"];
-
-/** Wishes last while the talk stays on lists of colleges, until they are taken back or replaced. */
-function carryWishes(stated: Wishes, earlier: Wishes, shape: string): Wishes {
-  const dropped = Object.entries(WISH_TOPICS).flatMap(([topic, keys]) =>
-    new RegExp(`不限${topic}|${topic}不限`).test(shape) ? keys : [],
-  );
-  const movesOn =
-    stated.places || stated.home || /(省外|外省|出省)也/.test(shape);
-  return {
-    ...omit(
-      earlier,
-      dropped,
-      movesOn ? ["places", "home"] : [],
-      /民办也/.test(shape) ? ["ownership"] : [],
-    ),
-    ...stated,
-  };
-}
-
-function readWords(text: string, lexicon: Lexicon, today: Date): Word[] {
-  return settleEverydayWords(
-    markFigures(
-      markUnlistedNames(segment(clean(text), lexicon), lexicon),
-      today,
-    ),
-  );
-}
-
 export function understand(
   text: string,
-  context: Context,
+  given: Context,
   lexicon: Lexicon,
   searchQa: QaSearch,
 ): Question {
-  const { previous, profile, today } = context;
-  const words = readWords(text, lexicon, today);
+  // A thank-you does not end the subject.
+  const previous = given.previous?.interrupted ?? given.previous;
+  const context = { ...given, previous };
+  const words = readWords(
+    previous ? nameOrdinal(text, previous) : text,
+    lexicon,
+    context.today,
+  );
   const shape = shapeOf(words);
   const { intent, leaning } = readPurpose(text, shape, context, searchQa);
+  if (ASIDES.includes(intent)) {
+    const candidate = completeCandidate({}, intent, false, context);
+    return {
+      text,
+      intent,
+      candidate,
+      years: [],
+      colleges: [],
+      fields: [],
+      wishes: {},
+      ambiguities: [],
+      interrupted: previous,
+    };
+  }
 
   const knowsHome =
-    (previous?.candidate.provinceCode ?? profile?.provinceCode) !== undefined;
+    (previous?.candidate.provinceCode ?? context.profile?.provinceCode) !==
+    undefined;
   const expectsWish =
     intent === "collegeList" ||
     (LISTS.includes(intent) && knowsHome && !/[TSR]/.test(shape));
   const places = readPlaces(words, expectsWish ? "wished" : "home");
-  const isAside =
-    intent === "offTopic" || intent === "crisis" || intent === "smallTalk";
-  const stated = isAside ? {} : readCandidate(words, places.homeCode);
   const candidate = completeCandidate(
-    stated,
+    readCandidate(words, places.homeCode),
     intent,
     leaning !== undefined,
     context,
   );
+  const scores = uniq(termsOf(words, "score").map(({ value }) => value));
+  // Whatever else is asked of a college is something that the data does not hold.
+  const asksSomethingElse =
+    intent === "college" && residue(shape, ASKS_IMPRESSION).length > 2;
 
-  const subject = isAside ? [] : words;
   const question: Question = {
     text,
     intent,
-    aspect: readAspect(intent, shape),
+    aspect:
+      readAspect(intent, shape) ?? (asksSomethingElse ? "notHeld" : undefined),
     candidate,
-    years: uniq(termsOf(subject, "year").map(({ value }) => value)),
-    ...readColleges(subject, candidate.provinceCode),
-    fields: readFields(subject).wanted,
+    otherScores:
+      intent === "rank" && scores.length > 1
+        ? scores.filter((score) => score !== candidate.score).slice(0, 3)
+        : undefined,
+    years: uniq(termsOf(words, "year").map(({ value }) => value)),
+    ...readColleges(words, candidate.provinceCode),
+    fields: readFields(words).wanted,
     wishes:
       LISTS.includes(intent) || (intent === "cutoff" && !shape.includes("C"))
         ? readWishes(words, places)
         : {},
   };
-  if (!previous) return question;
-
-  const staysOnList =
-    intent !== "collegeList" &&
-    LISTS.includes(intent) &&
-    previous.intent === "recommend" &&
-    !stated.provinceCode;
-  if (leaning === "amends" || staysOnList)
-    question.wishes = carryWishes(question.wishes, previous.wishes, shape);
-
-  const adds = intent === "compare" && !/C.*C|M.*M/.test(shape);
-  if (leaning && leaning !== "majors" && !LISTS.includes(intent))
-    Object.assign(question, carryColleges(question, previous, adds));
-  if (
-    (leaning || staysOnList) &&
-    !/不限专业|(哪些|什么|啥|哪个|各)专业/.test(shape)
-  ) {
-    const keepsFields =
-      question.fields.length === 0 || (adds && question.colleges.length === 0);
-    question.fields = uniqBy(
-      [...(keepsFields ? previous.fields : []), ...question.fields],
-      "name",
-    );
-  }
-  if (leaning === "amends" && intent === previous.intent) {
-    if (question.years.length === 0) question.years = previous.years;
-    if (!LISTS.includes(intent) || !question.aspect)
-      question.aspect = previous.aspect;
-    // The knowledge base is searched by wording, so 那河北呢 takes the wording of the last question.
-    const { provinceCode } = previous.candidate;
-    if (intent === "policy")
-      question.text = provinceCode
-        ? previous.text.replace(provinceOf(provinceCode).name, "")
-        : previous.text;
-  }
-  return question;
+  return previous ? carryOver(question, previous, shape, leaning) : question;
 }

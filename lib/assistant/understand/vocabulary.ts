@@ -31,6 +31,14 @@ export const COLLEGE_GROUPS: Table<string> = {
     "北京师范大学 华东师范大学 华中师范大学 东北师范大学 陕西师范大学 西南大学",
 };
 
+/** Names that the college search leaves out because they are also places, but that mean the college in a question. */
+export const BARE_NAMES: Table<string> = {
+  中南: "中南大学",
+  东南: "东南大学",
+  中山: "中山大学",
+  燕山: "燕山大学",
+};
+
 /** Broad fields and careers: a name, then the catalogue codes that lead there. */
 export const BROAD_FIELDS: Table<string> = {
   "学医 读医 当医生 做医生 医学 医学类 医科": "医学 1002 1003 1005 1006",
@@ -120,7 +128,7 @@ export const ORDINARY_WORDS = `
   省内 国内 组内 校内 以内 本科 专科 预科 单科 选科 学科 本人 个人 家人 成人 题量 数量 质量 高中 初中 其中 集中 当中
   外省 外地 外语 外面 医学院 医科大学 医药 医院 师范 财经 政法 中外 中外合作 公办 工作 工资 电网 体育 体检 音乐学院 中等
   学费 学校 学生 学历 办法 想法 说法 方法 重新 更新 最新 完成 变成 改成 换成 几成 普通 交通 严重 看重 侧重 注重 今天 明天
-  出国 全国 中国 农村 海外 马上 以上 网上 线上 加上 比较 国家 地方 华侨生 分数 招生 考生 女生 男生`;
+  东南沿海 东南亚 中南地区 中山人 医学生 出国 全国 中国 农村 海外 马上 以上 网上 线上 加上 比较 国家 地方 华侨生 分数 招生 考生 女生 男生`;
 
 /** Short names that lose a tie with an ordinary word: 上大学 is not about 上大, while 武大学医 is about 武大. */
 export const YIELDING_NAME = /^[上中内科大新成常量公法药贵通天重国集长广海]/;

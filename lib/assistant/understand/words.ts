@@ -5,8 +5,13 @@ import type { Track } from "@/lib/admission/tracks";
 import type { Field, Place } from "../question";
 
 export type Term =
-  /** `options` are likeliest first; a guess with none is a name that no college has. */
-  | { kind: "college"; options: readonly College[]; isGuess?: boolean }
+  /** `options` are likeliest first. A loose reading is answered and said to be one; a guess is only offered. */
+  | {
+      kind: "college";
+      options: readonly College[];
+      isLoose?: boolean;
+      isGuess?: boolean;
+    }
   | { kind: "group"; members: readonly College[] }
   | { kind: "field"; field: Field }
   | { kind: "place"; place: Place }
