@@ -16,16 +16,13 @@ export function useQaEntries() {
   return useLocalQuery(["qa-entries"], listQaEntries);
 }
 
-/** The index is built at the first keystroke, so browsing never waits for it. */
-function useQaSearch(text: string) {
-  return useLocalQuery(["qa-search"], loadQaSearch, {
-    enabled: text.trim() !== "",
-  });
+function useQaSearch() {
+  return useLocalQuery(["qa-search"], loadQaSearch);
 }
 
 /** The best local answers. A question that names no province is taken to mean the profile's. */
 export function useQaMatches(question: string) {
-  const { data: search, isError, refetch } = useQaSearch(question);
+  const { data: search, isError, refetch } = useQaSearch();
   const provinceCode = useProfile()?.provinceCode;
   return { data: search?.(question, { provinceCode }), isError, refetch };
 }
@@ -33,7 +30,7 @@ export function useQaMatches(question: string) {
 /** Best first; blank text gives every article. */
 export function useArticleMatches(text: string) {
   const { data: articles, isError, refetch } = useArticles();
-  const searchQa = useQaSearch(text).data ?? (() => []);
+  const searchQa = useQaSearch().data ?? (() => []);
   return {
     data: articles && searchArticles(articles, text, searchQa),
     isError,

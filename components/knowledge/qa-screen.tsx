@@ -59,7 +59,7 @@ export function QaScreen({ linkedId }: { linkedId?: string }) {
     >
       {isAsking ? (
         <Loaded query={matches}>
-          {(found) => <QaMatches matches={found} />}
+          {(found) => <QaMatches question={question} matches={found} />}
         </Loaded>
       ) : (
         <Loaded query={entries}>

@@ -9,6 +9,9 @@ entries:
       - 分数优先遵循志愿是什么意思
       - 平行志愿的原理
       - 平行志愿是怎么回事
+      - 一轮投档怎么理解
+      - 平行志愿没弄明白能讲讲吗
+      - 平行志愿是几个学校同时看档案吗
     keywords: [平行志愿, 一轮投档, 遵循志愿]
     article: parallel-choice
     common: true
@@ -34,6 +37,8 @@ entries:
       - 前几个志愿没够着后面还有效吗
       - 学校能看到我把它排第几吗
       - 第一志愿滑档了第二志愿还能录吗
+      - A志愿没进B志愿要加分才收吗
+      - 志愿之间有没有级差
     keywords: [第一志愿, 第二志愿, 平行志愿]
     article: parallel-choice
     answer: |
@@ -53,6 +58,9 @@ entries:
       - 志愿谁先谁后有说法吗
       - 最想去的学校放第几个
       - 志愿要按分数从高到低排吗
+      - 稳的能写在冲的前面吗
+      - 志愿是从第一个开始依次录吗
+      - 第一志愿填哪个
     keywords: [志愿顺序, 志愿排序]
     article: reach-match-safe
     answer: |
@@ -68,6 +76,7 @@ entries:
       - 档案能同时投给多个学校吗
       - 几个志愿都够分去哪个
       - 可以一档多投吗
+      - 会不会被两个学校一起录取
     keywords: [同时录取, 一档多投]
     article: parallel-choice
     answer: |
@@ -99,6 +108,8 @@ entries:
       - 专业组是按什么分的
       - 同一个学校为什么分好几个组
       - 同一学校不同专业组分数线不一样
+      - 01组02组是什么
+      - 一个志愿是一个学校还是一个组
     keywords: [专业组, 院校专业组]
     article: major-groups
     common: true
@@ -149,6 +160,11 @@ entries:
       - 服从调剂的好处和坏处
       - 不想被调剂怎么办
       - 不勾调剂有什么后果
+      - 不接受调剂是不是直接退档
+      - 调剂选是还是否
+      - 服从调剂有什么风险
+      - 调剂的勾打不打
+      - 不服从会怎么样
     keywords: [调剂, 服从调剂]
     article: adjustment
     common: true
@@ -157,7 +173,7 @@ entries:
 
       调剂是指：档案投进学校后，你填的专业都已录满，学校把你分到还有名额的专业。不服从就会被退档，本批次后面的志愿全部作废，只能等征集志愿或下一批次。
 
-      如果组里有完全不能接受的专业，更好的办法是不填这个组。
+      如果组里有完全不能接受的专业，更好的办法是不填这个组。按“专业+院校”填报的省份没有这个选项。
 
   - id: adjustment-scope
     question: 调剂会调到别的专业组或别的学校吗？
@@ -170,6 +186,7 @@ entries:
       - 调剂是随机分的吗
       - 调剂是全校随便调吗
       - 会调剂到别的校区吗
+      - 调剂会调到最差的专业吗
     keywords: [组内调剂, 跨组, 调剂范围, 调剂]
     article: adjustment
     answer: |
@@ -230,6 +247,9 @@ entries:
       - 怎么避免退档
       - 退档的原因有哪些
       - 分数够了为什么被退回来
+      - 什么原因学校会不要我
+      - 退档的概率大吗
+      - 为什么会被退档
     keywords: [退档]
     article: slipping-and-withdrawal
     answer: |
@@ -251,6 +271,7 @@ entries:
       - 退档是不是只能上专科
       - 退档以后还有什么机会
       - 第一志愿退档第二志愿还能投吗
+      - 退档了还有救吗
     keywords: [退档]
     article: slipping-and-withdrawal
     answer: |
@@ -270,6 +291,9 @@ entries:
       - 万一全都没录上怎么办
       - 平行志愿也会滑档吗
       - 本科批没走成怎么办
+      - 怎么避免滑档
+      - 高分为什么也会滑档
+      - 滑档有什么后果
     keywords: [滑档, 掉档, 落榜]
     article: slipping-and-withdrawal
     common: true
@@ -302,6 +326,9 @@ entries:
       - 哪些人能参加征集志愿
       - 补录名额在哪里看
       - 征求志愿是什么
+      - 征集志愿有几次
+      - 征集志愿要自己重新填吗
+      - 征集志愿录取的和正常录取有区别吗
     keywords: [征集志愿, 征求志愿]
     article: slipping-and-withdrawal
     answer: |
@@ -332,6 +359,7 @@ entries:
       - 录取后不想去能重新填志愿吗
       - 能主动退档再报别的学校吗
       - 录取了还能换学校吗
+      - 录上了但不喜欢还能填征集志愿吗
     keywords: [主动退档, 换录, 已经被录取]
     article: slipping-and-withdrawal
     answer: |
@@ -363,6 +391,9 @@ entries:
       - 志愿空着有影响吗
       - 96个志愿都要填吗
       - 只报一个学校可以吗
+      - 填不了那么多志愿少填一些可以吗
+      - 只填十几二十个够不够
+      - 志愿最少要填几个
     keywords: [填满]
     article: reach-match-safe
     answer: |
@@ -429,6 +460,7 @@ entries:
       - 同分是先看语文还是数学
       - 和别人考了一样的分谁排前面
       - 分数刚好等于投档线能进吗
+      - 总分相同怎么排先后
     keywords: [同分, 小分]
     article: rank-not-score
     answer: |
@@ -477,6 +509,7 @@ entries:
       - 已经点了确认发现填错
       - 交上去的志愿想换学校来得及吗
       - 保存以后还能调整吗
+      - 志愿报完后悔了能撤回吗
     keywords: [修改志愿, 改志愿]
     article: filing-checklist
     answer: |
@@ -544,7 +577,7 @@ entries:
       - 考生号忘记了
       - 准考证丢了影响填志愿吗
       - 忘记志愿填报的登录密码
-    keywords: [考生号]
+    keywords: [考生号, 志愿密码]
     article: filing-checklist
     answer: |
       先用登录页的找回功能；不行就由**考生本人带身份证**，到报名地的县（区）招办重置。
@@ -560,6 +593,7 @@ entries:
       - 专业组代码怎么查
       - 国标代码能用来填志愿吗
       - 代码填错了
+      - 书上的代码和官网对不上
     keywords: [院校代码, 专业代码, 代号]
     article: filing-checklist
     answer: |
@@ -620,6 +654,7 @@ entries:
       - 普通批和常规批是什么
       - 本科批A段B段有什么区别
       - 批次的录取顺序
+      - 不同批次的志愿互相影响吗
     keywords: [批次, 本科批, 普通批, a段, b段]
     article: batch-merger
     answer: |
@@ -668,6 +703,8 @@ entries:
       - 本科没录上还能报大专吗
       - 专科志愿什么时候填
       - 被本科录了还能去专科吗
+      - 本科专科是一起填还是分开填
+      - 本科专科能都报吗
     keywords: [专科志愿, 专科批]
     article: near-the-line
     answer: |
@@ -684,6 +721,9 @@ entries:
       - 提前批分数会低一些吗
       - 普通考生能报提前批吗
       - 提前批有什么坑
+      - 提前批要不要报
+      - 提前批怎么报有什么条件
+      - 提前批和普通批的区别
     keywords: [提前批]
     article: early-batch
     answer: |
@@ -761,6 +801,7 @@ entries:
       - 选物理能学法学汉语言吗
       - 文理兼收是什么意思
       - 物理类和历史类一起排名吗
+      - 理科生能报汉语言文学吗
     keywords: [跨科类, 文理兼收, 文理兼招]
     article: subject-requirements
     answer: |

@@ -60,6 +60,8 @@ entries:
       - 近视五百度影响录取吗
       - 裸眼视力要求
       - 一只眼睛弱视
+      - 眼睛不好哪些专业受限
+      - 散光有影响吗
     keywords: [近视, 视力]
     article: medical-limits
     answer: |
@@ -140,6 +142,8 @@ entries:
       - 单科差一分能录吗
       - 英语只考了八九十分有影响吗
       - 语文数学有最低分要求吗
+      - 英语不到100分能报中外合作吗
+      - 英语分低会被退档吗
     keywords: [单科, 单科成绩, 偏科, 英语成绩]
     article: read-the-charter
     basis: 高校招生章程的通行写法，以各校当年章程为准
@@ -171,7 +175,7 @@ entries:
       - 哪些专业需要口试
       - 口试成绩不合格
       - 没考口语能报英语专业吗
-    keywords: [口试]
+    keywords: [口试, 口语考试]
     article: read-the-charter
     basis: 高校招生章程的通行写法，以各校当年章程为准
     answer: |
@@ -187,6 +191,7 @@ entries:
       - 只招男生的专业
       - 男生能报护理学前吗
       - 录取有男女比例吗
+      - 女生能报采矿地质土木吗
     keywords: [性别, 男女比例, 女生慎报, 只招男生]
     article: read-the-charter
     basis: 教育部及各省截至 2026 年的通行规定，以当年文件为准

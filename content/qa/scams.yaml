@@ -47,6 +47,7 @@ entries:
       - 学信网能查到吗
       - 没填志愿却收到了通知书
       - 录取通知书怎么辨别真假
+      - 收到没报过的学校的通知书
     keywords: [野鸡大学, 虚假大学, 假通知书]
     article: fake-colleges
     answer: |

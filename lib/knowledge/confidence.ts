@@ -2,21 +2,23 @@ import { createMeasures, type Phrase, phraseOf } from "./overlap";
 import type { QaEntry } from "./qa";
 import { plainWording } from "./wording";
 
-/** Fitted on scripts/eval-knowledge/tuning.yaml, then rounded. */
+/** Set on scripts/eval-knowledge/tuning.yaml, and on phrasings left out of the index in turn. */
 const WEIGHTS = {
-  relevance: 0.2,
-  covered: 0.25,
-  phrasing: 0.2,
-  subject: 0.2,
-  familiar: 0.15,
+  relevance: 0.25,
+  covered: 0.28,
+  phrasing: 0.26,
+  subject: 0.1,
+  keyword: 0.04,
+  familiar: 0.07,
 };
 /** For each keyword in the question that the entry never mentions. */
-const UNMET_KEYWORD = 0.9;
-/** Lets the asker's province win over the general answer to the same question. */
-const OWN_PROVINCE = 1.1;
+const UNMET_KEYWORD = 0.93;
 
 /** Nearly every question on our subject has one of these or a keyword. */
 const SCHOOL_WORDS = [..."学校考报录招档科读", "专业", "志愿", "毕业", "分数"];
+
+/** With no word of school, 还有吗 or 想去 would match any entry that happened to hold it. */
+const LONGEST_CHATTER = 3;
 
 /** These have dates, scores and rules of their own: 学考什么时候出分 must not get the gaokao's. */
 const OTHER_EXAMS =
@@ -35,6 +37,7 @@ export function analyse(entry: QaEntry) {
   return {
     entry,
     keywords,
+    heading: [plainWording(entry.question), ...keywords].join(" "),
     asks,
     text,
     whole: phraseOf(text),
@@ -59,18 +62,22 @@ export function createJudge(documents: readonly Analysed[]) {
     const isAsked = (word: string) => wording.includes(word);
     const keywords = allKeywords.filter(isAsked);
     const otherExams = OTHER_EXAMS.filter(isAsked);
-    const isAboutSchool = keywords.length > 0 || SCHOOL_WORDS.some(isAsked);
+    const isHalfTyped =
+      wording.length > 1 &&
+      allKeywords.some((keyword) => keyword.includes(wording));
+    const isAboutSchool =
+      isHalfTyped || keywords.length > 0 || SCHOOL_WORDS.some(isAsked);
     const asked = phraseOf(wording);
+    const isChatter = !isAboutSchool && asked.units.length <= LONGEST_CHATTER;
     const familiar = familiarity(asked);
+    // Squared: a near copy of a phrasing settles the matter, while a faint likeness says little.
     const likeness = (other: Phrase) =>
-      Math.sqrt(overlap(other, asked) * overlap(asked, other));
+      (overlap(other, asked) * overlap(asked, other)) ** 2;
 
-    return (
-      { entry, text, whole, phrasings, subjects }: Analysed,
-      relevance: number,
-    ): number => {
+    return (document: Analysed, relevance: number): number => {
+      const { text, whole, phrasings, subjects } = document;
       const isUnmet = (word: string) => !text.includes(word);
-      if (otherExams.some(isUnmet)) return 0;
+      if (isChatter || otherExams.some(isUnmet)) return 0;
 
       const covered = overlap(asked, whole);
       const fit =
@@ -79,13 +86,12 @@ export function createJudge(documents: readonly Analysed[]) {
         WEIGHTS.phrasing * Math.max(...phrasings.map(likeness)) +
         WEIGHTS.subject *
           Math.max(...subjects.map((subject) => overlap(subject, asked))) +
+        WEIGHTS.keyword * Number(document.keywords.some(isAsked)) +
         WEIGHTS.familiar * familiar;
       // In 信用卡逾期有什么后果, the part that the entry leaves uncovered is the real subject.
       const onTopic = isAboutSchool ? 1 : covered;
       const onSubject = UNMET_KEYWORD ** keywords.filter(isUnmet).length;
-      return (
-        fit * onTopic * onSubject * (entry.provinceCode ? OWN_PROVINCE : 1)
-      );
+      return fit * onTopic * onSubject;
     };
   };
 }

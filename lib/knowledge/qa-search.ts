@@ -1,4 +1,5 @@
 import sortBy from "lodash/sortBy";
+import uniqBy from "lodash/uniqBy";
 import MiniSearch from "minisearch";
 
 import { findProvince, PROVINCES } from "@/lib/admission/provinces";
@@ -29,8 +30,11 @@ export type QaSearch = (
 ) => QaMatch[];
 
 /** From here up a match can be given as the answer; below, it is only a suggestion. */
-export const CONFIDENT = 0.58;
-const WORTH_SUGGESTING = 0.48;
+export const CONFIDENT = 0.51;
+const WORTH_SUGGESTING = 0.44;
+
+/** A province's entry beats the general one on the same question, the more so if it was named. */
+const PROVINCE_EDGE = { named: 1.2, assumed: 1.03 };
 
 const SHORTLIST = 20;
 const LONGEST_QUESTION = 500;
@@ -51,46 +55,73 @@ export function createQaSearch(
   const judge = createJudge(documents);
   const respell = createRespeller(entries, homophones);
   const index = new MiniSearch({
-    fields: ["asks"],
+    fields: ["heading", "asks"],
+    // A high k, as a word that recurs across an entry's phrasings is its subject.
+    searchOptions: { bm25: { k: 4, b: 0.5, d: 0 }, boost: { heading: 0.6 } },
     tokenize: (text) =>
       text.split(" ").flatMap((clause) => [...phraseOf(clause).terms]),
   });
-  index.addAll(documents.map(({ asks }, id) => ({ id, asks })));
+  index.addAll(
+    documents.map(({ heading, asks }, id) => ({ id, heading, asks })),
+  );
 
   function shortlist(wording: string, provinceCode: string | undefined) {
-    const hits = index.search(wording).flatMap(({ id, score }) => {
+    const hits = index.search(wording).flatMap(({ id, score, queryTerms }) => {
       const document = documents[id as number];
       const only = document?.entry.provinceCode;
+      // MiniSearch multiplies by the number of terms matched, which would favour 怎么 and 什么.
+      const bm25 = score / queryTerms.length;
       return document && (!only || only === provinceCode)
-        ? [{ document, score }]
+        ? [{ document, bm25 }]
         : [];
     });
-    return hits.slice(0, SHORTLIST).map(({ document, score }) => ({
+    const best = sortBy(hits, ({ bm25 }) => -bm25).slice(0, SHORTLIST);
+    return best.map(({ document, bm25 }) => ({
       document,
-      relevance: score / (hits[0]?.score ?? score),
+      relevance: bm25 / (best[0]?.bm25 ?? bm25),
     }));
   }
 
+  function match(
+    wording: string,
+    provinceCode: string | undefined,
+    edge: number,
+  ): QaMatch[] {
+    const fit = judge(wording);
+    return shortlist(wording, provinceCode)
+      .map(({ document, relevance }) => ({
+        entry: document.entry,
+        confidence:
+          fit(document, relevance) * (document.entry.provinceCode ? edge : 1),
+      }))
+      .filter(({ confidence }) => confidence >= WORTH_SUGGESTING);
+  }
+
   return (question, { provinceCode, limit = 5 } = {}) => {
-    const typed = respell(tidy(question).slice(0, LONGEST_QUESTION));
+    const typed = tidy(question).slice(0, LONGEST_QUESTION);
     const named = findProvince(NAMED_PROVINCE.exec(typed)?.[0] ?? "")?.code;
-    const wording = plainWording(typed);
-    if (wording === "") {
+    const asTyped = plainWording(typed);
+    if (asTyped === "") {
       const own = entries.filter((entry) => entry.provinceCode === named);
       return own
         .slice(0, limit)
         .map((entry) => ({ entry, confidence: WORTH_SUGGESTING }));
     }
 
-    const fit = judge(wording);
-    const fits = shortlist(wording, named ?? provinceCode)
-      .map(({ document, relevance }) => ({
-        ...document,
-        score: fit(document, relevance),
-      }))
-      .filter(({ score }) => score >= WORTH_SUGGESTING);
-    return sortBy(fits, ({ score }) => -score)
+    // What sounds like a slip may be meant (优势, not 优师), so both readings compete.
+    const readings = new Set([asTyped, plainWording(respell(typed))]);
+    const edge = named ? PROVINCE_EDGE.named : PROVINCE_EDGE.assumed;
+    const matches = [...readings].flatMap((wording) =>
+      match(wording, named ?? provinceCode, edge),
+    );
+    return uniqBy(
+      sortBy(matches, ({ confidence }) => -confidence),
+      "entry",
+    )
       .slice(0, limit)
-      .map(({ entry, score }) => ({ entry, confidence: Math.min(score, 1) }));
+      .map(({ entry, confidence }) => ({
+        entry,
+        confidence: Math.min(confidence, 1),
+      }));
   };
 }

@@ -48,8 +48,6 @@ function formEntry({ code, name, form, reformYear, authority }: Province) {
       "志愿填报是什么模式",
       "有没有专业调剂",
       `志愿是${form.choices}个吗`,
-      // The general advice to accept 调剂 would mislead where there is none.
-      ...(form.unit === "major" ? ["要不要服从调剂"] : []),
     ],
     keywords: ["志愿数量", "几个志愿", "志愿设置"],
     answer: [
@@ -59,6 +57,25 @@ function formEntry({ code, name, form, reformYear, authority }: Province) {
     ].join("\n\n"),
     basis: `${authority} ${form.year} 年的志愿设置`,
     articleId: unit.articleId,
+  };
+}
+
+/** The general advice to accept 调剂 would mislead where there is none. */
+function noAdjustmentEntry(province: Province) {
+  const { code, name, form } = province;
+  return {
+    ...formEntry(province),
+    id: `adjustment-${code}`,
+    question: `${name}要不要服从专业调剂？`,
+    variants: [
+      "填志愿要服从调剂吗",
+      "调剂要不要勾",
+      "不服从调剂会怎样",
+      "不想被调剂怎么办",
+      "没有服从调剂的选项",
+    ],
+    keywords: ["调剂", "服从调剂"],
+    answer: `按 ${form.year} 年的规定，${name}普通类本科的主要批次**不需要选是否服从调剂**。\n\n${UNITS.major.rule}提前批可能仍设调剂。`,
   };
 }
 
@@ -97,7 +114,11 @@ function examEntry(province: Province) {
 /** Worded from the table that reports use, so that an answer and a report never disagree. */
 export function provinceEntries(): QaEntry[] {
   return PROVINCES.flatMap((province) =>
-    [formEntry(province), examEntry(province)].map((entry) => ({
+    [
+      formEntry(province),
+      ...(province.form.unit === "major" ? [noAdjustmentEntry(province)] : []),
+      examEntry(province),
+    ].map((entry) => ({
       ...entry,
       topic: "provinces",
       updatedAt: UPDATED_AT,
