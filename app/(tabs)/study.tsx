@@ -1,3 +1,1 @@
-export default function Tab() {
-  return null;
-}
+export { StudyScreen as default } from "@/components/study/study-screen";

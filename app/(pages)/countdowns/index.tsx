@@ -1,0 +1,1 @@
+export { CountdownsScreen as default } from "@/components/countdowns/countdowns-screen";

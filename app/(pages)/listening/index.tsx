@@ -1,0 +1,1 @@
+export { ListeningScreen as default } from "@/components/listening/listening-screen";
