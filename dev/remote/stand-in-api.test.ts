@@ -1,4 +1,5 @@
 import { createHash } from "node:crypto";
+import { readFile } from "node:fs/promises";
 
 import { outcomeOf } from "@/test/support/members";
 import { afterEach, expect, test, vi } from "vitest";
@@ -6,6 +7,14 @@ import { afterEach, expect, test, vi } from "vitest";
 import { SAMPLE_COLLEGE, TEST_LOGIN } from "@/dev/sample-circle";
 
 import { createStandInApi } from "./stand-in-api";
+
+// Expo's assets exist only in a bundle.
+vi.mock("./paper-assets", () => ({
+  async readPaperAsset(file) {
+    const bytes = await readFile(`content/study/${file}`);
+    return { bytes, sha256: createHash("sha256").update(bytes).digest("hex") };
+  },
+}));
 
 afterEach(() => {
   vi.useRealTimers();
