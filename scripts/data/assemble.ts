@@ -17,16 +17,16 @@ import { importFormerNames } from "./importers/former-names";
 import { importMajorCatalogue } from "./importers/major-catalogue";
 import { importMajorSheet } from "./importers/major-sheet";
 import { importProvincePack } from "./importers/province-pack";
-import type { RawCollegeLine, Side } from "./importers/raw";
+import { NOT_CHOSEN, type RawCollegeLine, type Side } from "./importers/raw";
 import type { Ledger, Tally } from "./ledger";
 import type { DraftPool } from "./lines/draft";
 import { finishPools } from "./lines/finish";
 import { createIdentifier, type Identifier } from "./lines/identify";
 import { pairYears, withPlan } from "./lines/pair-years";
 import { rankLines } from "./lines/ranks";
-import { repairPool } from "./lines/repairs";
 import type { ReferenceData } from "./model";
 import { pinName, SOURCES, type Format } from "./pins";
+import { repairPools } from "./repairs/repair";
 import type { SourceFile } from "./source-files";
 
 export interface Job {
@@ -84,10 +84,8 @@ async function readCollegeLines({
         if (file.collegeLinesFor[row.provinceCode]?.includes(row.year))
           return row;
         if (ALWAYS_LISTED.includes(row.collegeName))
-          return { ...row, isReserve: true };
-        return row.tally.leaveOut(
-          "another source is chosen for that province and year",
-        );
+          return { ...row, role: "reserve" as const };
+        return row.tally.leaveOut(NOT_CHOSEN);
       }),
     );
   }
@@ -148,9 +146,9 @@ async function draftProvince(
       programmes: sheet
         ? withPlan(pairYears(mine(sheet).flatMap(identify.programme)), plan)
         : plan.filter((programme) => programme.lines.length > 0),
+      mainLines: new Set(),
     };
     rankLines(pool);
-    repairPool(pool, ledger);
     return pool;
   });
 }
@@ -189,6 +187,9 @@ export async function assemble(job: Job): Promise<ReferenceData> {
     );
     pools.push(...(await draftProvince(province, job, nationwide)));
   }
+
+  log("Setting each college's lines against each other");
+  repairPools(pools, years, job.ledger);
 
   const planYear = Math.max(...job.files.map((file) => file.planYear ?? 0));
   return {

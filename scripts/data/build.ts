@@ -1,6 +1,8 @@
 import { DATA_YEARS } from "@/lib/admission/years";
 
 import { assemble } from "./assemble";
+import { findFaults, resolveRates } from "./checks";
+import coverageFloor from "./coverage-floor.json";
 import { Ledger } from "./ledger";
 import {
   besideFile,
@@ -10,7 +12,7 @@ import {
   saveReference,
   type Sidecar,
 } from "./output";
-import { PINS } from "./pins";
+import { DATA_PINS } from "./pins";
 import { replaceFile } from "./replace-file";
 import { locateSources, type SourcePlaces } from "./source-files";
 import { compileReference } from "./write/reference-file";
@@ -40,18 +42,27 @@ export async function buildReference({
   }
 
   log("Checking the sources");
-  const pins = PINS.filter((pin) => pin.format !== "paper");
-  const files = await locateSources(pins, places, log);
+  const files = await locateSources(DATA_PINS, places, log);
   const ledger = new Ledger();
   const data = await assemble({ files, years, ledger, log });
 
   log("Checking and writing");
-  const compiled = compileReference(data);
+  const report = {
+    faults: findFaults(data, ledger, coverageFloor),
+    resolved: resolveRates(data, ledger),
+    ...ledger,
+  };
   await replaceFile(
     besideFile(file, ".report.json"),
-    JSON.stringify(ledger, null, 2),
+    JSON.stringify(report, null, 2),
   );
-  const sidecar = await saveReference(file, compiled, fingerprint);
+  if (report.faults.length > 0) throw new Error(report.faults.join("\n"));
+
+  const sidecar = await saveReference(
+    file,
+    compileReference(data),
+    fingerprint,
+  );
   log(`Wrote ${file} (version ${sidecar.version})`);
   return sidecar;
 }

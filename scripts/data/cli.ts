@@ -2,7 +2,9 @@ import { parseArgs } from "node:util";
 
 import { buildReference } from "./build";
 
-const { values } = parseArgs({ options: { force: { type: "boolean" } } });
+const { values } = parseArgs({
+  options: { force: { type: "boolean" }, file: { type: "string" } },
+});
 
 buildReference(values).catch((error: Error) => {
   console.error(

@@ -1,9 +1,7 @@
-import groupBy from "lodash/groupBy";
-import maxBy from "lodash/maxBy";
-
 import { LEVELS } from "@/lib/admission/college";
 import type { Coverage } from "@/lib/admission/coverage";
 
+import { commonest } from "./collections";
 import type { PoolData } from "./model";
 
 /** A row for every year and level, even where nothing is held. */
@@ -32,9 +30,7 @@ export function coverageOf(
         collegeLines: collegeLines.length,
         majorLines: majorLines.length,
         averages: majorLines.filter((line) => line.avgScore !== null).length,
-        figure:
-          maxBy(Object.values(groupBy(mainLines, "figure")), "length")?.[0]
-            ?.figure ?? null,
+        figure: commonest(mainLines.map((line) => line.figure))?.value ?? null,
       };
     });
   });

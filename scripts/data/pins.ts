@@ -49,9 +49,12 @@ export type Pin = Omit<z.infer<typeof sourceSchema>, "files"> &
 
 const sources = z.array(sourceSchema).parse(pinned);
 
-export const PINS: Pin[] = sources.flatMap(({ files, ...source }) =>
+const PINS: Pin[] = sources.flatMap(({ files, ...source }) =>
   files.map((file) => ({ ...source, ...file })),
 );
+
+/** The files that the reference data is built from. */
+export const DATA_PINS = PINS.filter((pin) => pin.format !== "paper");
 
 export const SOURCES: DataSource[] = sources.map(
   ({ repo, credit, licence, files }) => ({

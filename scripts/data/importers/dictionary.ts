@@ -17,9 +17,12 @@ function toWord({ word, phonetic, translation, tag }: Entry): Word {
   const everyday = senses.filter((sense) => !sense.startsWith("["));
   return {
     word,
-    // The source types these two sounds as the Cyrillic letters that look like them.
+    // The source types some sounds as look-alike Cyrillic letters, or as the keys of an old phonetic font.
     phonetic:
-      phonetic.replaceAll("\u04d9", "ə").replaceAll("\u0454", "ɛ") || null,
+      phonetic
+        .replace(/\u04d9|\\+/g, "ə")
+        .replaceAll("\u0454", "ɛ")
+        .replaceAll("^", "ɡ") || null,
     meaning: (everyday.length > 0 ? everyday : senses).join("\n"),
     cet4: tag.includes("cet4"),
     cet6: tag.includes("cet6"),

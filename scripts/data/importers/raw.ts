@@ -23,8 +23,8 @@ export interface RawCollegeLine extends RawLine {
   /** The source's word for a line that is not ordinary. */
   label: string;
   group: string;
-  /** To be used only if the chosen source has no line. */
-  isReserve?: boolean;
+  /** A reserve is used only if the chosen source has no line. */
+  role?: "reserve";
 }
 
 export interface RawProgramme {
@@ -52,4 +52,5 @@ export function sideOf(track: string): Side | undefined {
 
 export const OTHER_YEAR = "of another year";
 export const ART_OR_SPORT = "art or sport";
+export const NOT_CHOSEN = "another source is chosen for that province and year";
 export const NO_SCORE = "no score";

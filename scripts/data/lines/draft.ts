@@ -7,7 +7,7 @@ import type { SubjectRequirement } from "@/lib/admission/subjects";
 
 import type { KnownCollege } from "../colleges/directory";
 import type { RawControlLine } from "../importers/control-lines";
-import type { RawLine, Side } from "../importers/raw";
+import type { RawCollegeLine, RawLine, Side } from "../importers/raw";
 
 export type Ranking = Pick<Line, "minRank" | "rankKind" | "rankBound">;
 
@@ -27,10 +27,8 @@ export interface DraftLine extends RawLine {
 export interface DraftCollegeLine extends DraftLine {
   college: KnownCollege;
   note: string | null;
-  isMain: boolean;
-  /** Taken from the college's majors, and so not a row of any source. */
-  isDerived: boolean;
-  isReserve?: boolean;
+  /** "derived" is taken from the college's majors, and so is not a row of any source. */
+  role: RawCollegeLine["role"] | "derived";
 }
 
 export interface DraftMajorLine extends DraftLine {
@@ -60,4 +58,6 @@ export interface DraftPool {
   controlLines: RawControlLine[];
   collegeLines: DraftCollegeLine[];
   programmes: DraftProgramme[];
+  /** The line of each college, year and level, once repairs have settled it. */
+  mainLines: Set<DraftCollegeLine>;
 }

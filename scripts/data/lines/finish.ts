@@ -1,16 +1,10 @@
+import memoize from "lodash/memoize";
 import uniqWith from "lodash/uniqWith";
 
 import { hasThreeSubjectVocationalScores } from "@/lib/admission/coverage";
 import { rankOfScore } from "@/lib/admission/rank-table";
 import type { SubjectRequirement } from "@/lib/admission/subjects";
 
-import type {
-  CollegeLineRecord,
-  ControlLineRecord,
-  MajorLineRecord,
-  PoolData,
-  ProgrammeRecord,
-} from "../model";
 import { NOT_IN_CATALOGUE } from "./catalogue-links";
 import type {
   DraftCollegeLine,
@@ -20,6 +14,14 @@ import type {
   DraftProgramme,
 } from "./draft";
 import { linesOf } from "./ranks";
+import type { Side } from "../importers/raw";
+import type {
+  CollegeLineRecord,
+  ControlLineRecord,
+  MajorLineRecord,
+  PoolData,
+  ProgrammeRecord,
+} from "../model";
 import { createRequirementGuesser } from "./requirements";
 
 function finishLine({ year, batch, score, ranking, figure, tally }: DraftLine) {
@@ -48,9 +50,12 @@ function finishMajorLine(
   });
 }
 
-function finishCollegeLine(line: DraftCollegeLine): CollegeLineRecord {
-  if (!line.isDerived) line.tally.imported += 1;
-  const { college, level, admissionType, isMain, note } = line;
+function finishCollegeLine(
+  line: DraftCollegeLine,
+  isMain: boolean,
+): CollegeLineRecord {
+  if (line.role !== "derived") line.tally.imported += 1;
+  const { college, level, admissionType, note } = line;
   return Object.assign(finishLine(line), {
     collegeId: college.id,
     level,
@@ -112,17 +117,21 @@ function finishControlLines(pool: DraftPool): ControlLineRecord[] {
 
 /** Turns repaired drafts into the records that are written, and counts each source row that got there. */
 export function finishPools(pools: readonly DraftPool[]): PoolData[] {
-  const guessRequirement = createRequirementGuesser(pools);
+  const guesserFor = memoize((side: Side) =>
+    createRequirementGuesser(pools, side),
+  );
   return pools.map((pool) => ({
     provinceCode: pool.province.code,
     track: pool.side,
     rankTables: pool.rankTables,
     controlLines: finishControlLines(pool),
-    collegeLines: pool.collegeLines.map(finishCollegeLine),
+    collegeLines: pool.collegeLines.map((line) =>
+      finishCollegeLine(line, pool.mainLines.has(line)),
+    ),
     programmes: pool.programmes.flatMap((draft) =>
       finishProgramme(
         draft,
-        draft.requirement ?? guessRequirement(pool.side, draft),
+        draft.requirement ?? guesserFor(pool.side)(draft),
         pool.province.maxScore,
       ),
     ),

@@ -189,15 +189,20 @@ export function createIdentifier(
       labelType(label),
       unexplained,
     );
+    const { tally, year, batch, score, rank, figure, role } = raw;
     return {
-      ...raw,
-      college,
+      tally,
+      year,
+      batch,
+      score,
+      rank,
+      figure,
       level,
-      admissionType: typeAt(college, raw.year, level, type),
+      admissionType: typeAt(college, year, level, type),
       ranking: UNRANKED,
+      college,
       note: joinFacts(raw.group, label.replace(/\s/g, ""), suffix) || null,
-      isMain: false,
-      isDerived: false,
+      role,
     };
   }
 

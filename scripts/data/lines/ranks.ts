@@ -1,9 +1,9 @@
 import memoize from "lodash/memoize";
-import sortBy from "lodash/sortBy";
 
 import { hasThreeSubjectVocationalScores } from "@/lib/admission/coverage";
 import { rankOfScore, type RankTable } from "@/lib/admission/rank-table";
 
+import { median } from "../collections";
 import {
   UNRANKED,
   type DraftLine,
@@ -14,10 +14,6 @@ import {
 const SHANGHAI = "31";
 /** Shanghai publishes any higher line of its ordinary batch as this score. */
 const SHANGHAI_CEILING = 580;
-
-export function median(values: readonly number[]): number | undefined {
-  return sortBy(values)[Math.floor(values.length / 2)];
-}
 
 export const linesOf = (pool: DraftPool): DraftLine[] => [
   ...pool.programmes.flatMap((programme) => programme.lines),

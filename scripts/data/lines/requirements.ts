@@ -1,69 +1,46 @@
-import maxBy from "lodash/maxBy";
-import sum from "lodash/sum";
+import memoize from "lodash/memoize";
 
-import {
-  packRequirement,
-  unpackRequirement,
-  type SubjectRequirement,
-} from "@/lib/admission/subjects";
+import { categoryCodeOf } from "@/lib/admission/major";
+import type { SubjectRequirement } from "@/lib/admission/subjects";
 
+import { commonest, groupInto } from "../collections";
 import type { DraftPool, DraftProgramme } from "./draft";
 import type { Side } from "../importers/raw";
 
-/** Counts the requirements seen under each key, to find the most common. */
-export class RequirementPoll {
-  private readonly votes = new Map<string, Map<number, number>>();
+const usualAmong = (programmes: readonly DraftProgramme[] = []) =>
+  commonest(programmes.map((programme) => programme.requirement))?.value;
 
-  add(key: string, requirement: SubjectRequirement): void {
-    const counts = this.votes.get(key) ?? new Map<number, number>();
-    const packed = packRequirement(requirement);
-    this.votes.set(key, counts.set(packed, (counts.get(packed) ?? 0) + 1));
-  }
-
-  winner(key: string): { packed: number; share: number } | undefined {
-    const counts = [...(this.votes.get(key) ?? [])];
-    const best = maxBy(counts, ([, count]) => count);
-    return (
-      best && {
-        packed: best[0],
-        share: best[1] / sum(counts.map(([, count]) => count)),
-      }
-    );
-  }
-}
-
-/** From the most particular to the most general. */
-const keysOf = (side: Side, { college, name, link }: DraftProgramme) => [
-  `${side}|${college.id}|${name}`,
-  `${side}|${college.level}|${name}`,
-  ...link.fieldCodes.slice(0, 1).map((code) => `${side}|${code.slice(0, 4)}`),
-];
+const categoryOf = ({ link }: DraftProgramme) =>
+  categoryCodeOf(link.fieldCodes[0] ?? "");
 
 /**
- * Xinjiang's and Tibet's plans name no subjects, yet their next candidates elect them. A college
- * asks the same of every province, so such a major takes the requirement that it has elsewhere.
+ * Xinjiang's and Tibet's plans name no subjects, yet their next candidates elect them. A college asks
+ * the same of every province, so such a major takes the requirement that it has elsewhere: at the
+ * same college if possible, else at most colleges, else in most of its category.
  */
-export function createRequirementGuesser(pools: readonly DraftPool[]) {
-  const wanted = new Set(
-    pools.flatMap(({ programmes }) =>
-      programmes.flatMap(({ requirement, name }) => (requirement ? [] : name)),
-    ),
-  );
-  const poll = new RequirementPoll();
-  for (const { side, programmes } of pools) {
-    for (const programme of programmes) {
-      if (!programme.requirement || !wanted.has(programme.name)) continue;
-      for (const key of keysOf(side, programme))
-        poll.add(key, programme.requirement);
-    }
-  }
-
-  return (side: Side, programme: DraftProgramme): SubjectRequirement => {
-    const [usual] = keysOf(side, programme).flatMap(
-      (key) => poll.winner(key) ?? [],
+export function createRequirementGuesser(
+  pools: readonly DraftPool[],
+  side: Side,
+) {
+  const known = pools
+    .filter((pool) => pool.side === side)
+    .flatMap((pool) =>
+      pool.programmes.filter((programme) => programme.requirement),
     );
-    return usual
-      ? unpackRequirement(usual.packed)
-      : { allOf: side === "general" ? [] : [side], anyOf: [] };
-  };
+  const byCollege = groupInto(known, (programme) => programme.college);
+  const byName = groupInto(known, (programme) => programme.name);
+  const byCategory = groupInto(known.filter(categoryOf), categoryOf);
+  const usualIn = memoize(usualAmong);
+
+  return (programme: DraftProgramme): SubjectRequirement =>
+    usualAmong(
+      byCollege
+        .get(programme.college)
+        ?.filter(({ name }) => name === programme.name),
+    ) ??
+    usualIn(byName.get(programme.name)) ??
+    usualIn(byCategory.get(categoryOf(programme))) ?? {
+      allOf: side === "general" ? [] : [side],
+      anyOf: [],
+    };
 }

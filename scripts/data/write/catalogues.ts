@@ -2,9 +2,10 @@ import type Sqlite from "better-sqlite3";
 import round from "lodash/round";
 
 import { DISCIPLINES } from "@/lib/admission/major";
+import { packRequirement } from "@/lib/admission/subjects";
 
+import { commonest } from "../collections";
 import { readMajorTexts } from "../content/major-texts";
-import { RequirementPoll } from "../lines/requirements";
 import type { ReferenceData } from "../model";
 import { pinyinOf } from "../pinyin";
 import { inserter } from "./tables";
@@ -44,36 +45,33 @@ export function writeColleges(
   };
 }
 
-/** Who teaches each major, and what they ask for. */
+/** By major code: the colleges that teach it, each with its packed requirement where that is known. */
 function surveyMajors({ pools }: ReferenceData) {
-  const offers = new Map<string, Set<string>>();
-  const requirements = new RequirementPoll();
-  const voters = new Set<string>();
+  const offers = new Map<string, Map<string, number | null>>();
   for (const { track, programmes } of pools) {
     for (const {
       collegeId,
       fieldCodes,
+      majorCode,
       requirement,
-      requirementIsInferred,
     } of programmes) {
       for (const code of fieldCodes) {
+        const colleges = offers.get(code) ?? new Map<string, number | null>();
+        // Only 3+3 plans show what a major itself needs; elsewhere the track adds physics or history.
+        const isOwn = track === "general" && majorCode !== null;
         offers.set(
           code,
-          (offers.get(code) ?? new Set<string>()).add(collegeId),
+          colleges.set(
+            collegeId,
+            isOwn
+              ? packRequirement(requirement)
+              : (colleges.get(collegeId) ?? null),
+          ),
         );
-        // Only 3+3 plans show what a major itself needs; elsewhere the track adds physics or history.
-        if (
-          track !== "general" ||
-          requirementIsInferred ||
-          voters.has(code + collegeId)
-        )
-          continue;
-        voters.add(code + collegeId);
-        requirements.add(code, requirement);
       }
     }
   }
-  return { offers, requirements };
+  return offers;
 }
 
 export function writeMajors(
@@ -84,11 +82,14 @@ export function writeMajors(
   const addMajor = inserter(sqlite, "majors");
   const addOffer = inserter(sqlite, "major_colleges");
   const texts = readMajorTexts();
-  const { offers, requirements } = surveyMajors(data);
+  const offers = surveyMajors(data);
 
   for (const { code, name, category, degree, duration } of data.majors) {
     const text = texts.get(code);
-    const usual = requirements.winner(code);
+    const colleges = [...(offers.get(code) ?? [])];
+    const usual = commonest(
+      colleges.flatMap(([, requirement]) => requirement ?? []),
+    );
     addMajor(
       code,
       name,
@@ -98,14 +99,13 @@ export function writeMajors(
       category,
       degree,
       duration,
-      usual?.packed ?? null,
+      usual?.value ?? null,
       usual ? round(usual.share, 2) : null,
       text?.intro ?? "",
       JSON.stringify(text?.careers ?? []),
       text?.caution ?? null,
     );
-    for (const collegeId of offers.get(code) ?? [])
-      addOffer(code, collegeKey(collegeId));
+    for (const [collegeId] of colleges) addOffer(code, collegeKey(collegeId));
   }
   sqlite.exec(
     "INSERT INTO college_majors SELECT college, major_code FROM major_colleges",
