@@ -1,5 +1,6 @@
 import { createHash, randomBytes } from "node:crypto";
 
+import DataLoader from "dataloader";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 
 import type { Account } from "@/api/contract/accounts";
@@ -46,25 +47,40 @@ export async function openSession(db: Db, accountId: string): Promise<string> {
   return token;
 }
 
+/** Requests that arrive together share one query. Nothing is cached, so a revoked token fails at once. */
+function createSessionLoader(db: Db) {
+  async function findAll(tokenHashes: readonly string[]) {
+    const rows = await db
+      .selectFrom("sessions")
+      .innerJoin("accounts", "accounts.id", "sessions.account_id")
+      .select(["token_hash", "id", "nickname", "mobile"])
+      .where("token_hash", "in", tokenHashes)
+      .where("expires_at", ">", NOW)
+      .execute();
+    return tokenHashes.map((hash) =>
+      rows.find((row) => row.token_hash === hash),
+    );
+  }
+  return new DataLoader(findAll, {
+    cache: false,
+    maxBatchSize: 100,
+    batchScheduleFn: setImmediate,
+  });
+}
+
 /** Turns a signed-out caller away from every route of `app`, before the request is read. */
 export function requireSignIn(
   app: FastifyInstance,
   { db, settings }: ServerContext,
 ): void {
+  const sessions = createSessionLoader(db);
   app.decorateRequest("signedIn", null);
   app.addHook("onRequest", async (request, reply) => {
     const tokenHash = hashToken(
       request.headers.authorization?.replace(/^Bearer /i, "") ?? "",
     );
-    const row = await db
-      .selectFrom("sessions")
-      .innerJoin("accounts", "accounts.id", "sessions.account_id")
-      .select(["id", "nickname", "mobile"])
-      .where("token_hash", "=", tokenHash)
-      .where("expires_at", ">", NOW)
-      .executeTakeFirstOrThrow(
-        () => new Refusal("signedOut", "Sign in first."),
-      );
+    const row = await sessions.load(tokenHash);
+    if (!row) throw new Refusal("signedOut", "Sign in first.");
     request.setDecorator<SignedIn>("signedIn", {
       account: toAccount(row, settings),
       tokenHash,
