@@ -1,4 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
+import sortBy from "lodash/sortBy";
 import { useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -32,6 +33,12 @@ export function ArticlesScreen({
   );
   const matches = useArticleMatches(useDeferredValue(text));
 
+  // The linked category goes first, where a narrow screen cannot hide it.
+  const categories = sortBy(
+    ARTICLE_CATEGORIES,
+    (choice) => choice !== initialCategory,
+  );
+
   function showAll() {
     setText("");
     setCategory(undefined);
@@ -49,7 +56,7 @@ export function ArticlesScreen({
             onChangeText={setText}
           />
           <ChipGroup scroll>
-            {[undefined, ...ARTICLE_CATEGORIES].map((choice) => (
+            {[undefined, ...categories].map((choice) => (
               <Chip
                 key={choice ?? "all"}
                 role="radio"

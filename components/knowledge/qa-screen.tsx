@@ -46,6 +46,7 @@ export function QaScreen({ linkedId }: { linkedId?: string }) {
   return (
     <Page
       title={t("knowledge.qa.title")}
+      scrollKey={matches.data?.[0]?.entry.id}
       top={
         <SearchField
           label={t("knowledge.qa.search")}

@@ -25,6 +25,8 @@ interface PageProps {
   footer?: ReactNode;
   /** Turn off when the child is a list that scrolls by itself; it then also sets its own padding. */
   scroll?: boolean;
+  /** When this changes, the content starts again from its top. */
+  scrollKey?: string;
   wide?: boolean;
   onBack?: () => void;
 }
@@ -37,6 +39,7 @@ export function Page({
   top,
   footer,
   scroll = true,
+  scrollKey,
   wide,
   onBack = goBack,
 }: PageProps) {
@@ -85,6 +88,7 @@ export function Page({
         <View className="flex-1 bg-page">
           {scroll ? (
             <ScrollView
+              key={scrollKey}
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
               contentContainerClassName={`gap-3 p-4 pb-8 ${column}`}
