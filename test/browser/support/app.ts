@@ -1,22 +1,28 @@
 import { test as base, expect } from "@playwright/test";
 
+import { LEGAL_DATE } from "@/lib/legal/edition";
+
 /** What a test may set before the app starts. */
 const DEFAULTS = {
   membership: "free",
   backend: "server",
   serverUrl: undefined,
   language: undefined,
+  /** False shows the first launch's welcome. */
+  agreed: true,
 };
 
-function storedItems({ language, ...switches }) {
+const persisted = (store, state) => [
+  `zemu\\${store}`,
+  JSON.stringify({ state, version: 1 }),
+];
+
+function storedItems({ language, agreed, ...switches }) {
   const items = Object.entries({ ...switches, hideControls: true }).map(
     ([name, value]) => [`zemu-dev\\${name}`, value],
   );
-  if (language)
-    items.push([
-      "zemu\\settings",
-      JSON.stringify({ state: { language }, version: 1 }),
-    ]);
+  if (language) items.push(persisted("settings", { language }));
+  if (agreed) items.push(persisted("agreement", { agreedTo: LEGAL_DATE }));
   return items.filter(([, value]) => value !== undefined);
 }
 
