@@ -23,6 +23,8 @@ interface CollegeRowProps<Item extends College> {
   detail?: string;
   /** At the row's end. It is inside the row's button, so it must not be a control. */
   aside?: ReactNode;
+  /** Leaves out the type's mark, to give a long `detail` the whole width. */
+  plain?: boolean;
   className?: string;
 }
 
@@ -31,6 +33,7 @@ export function CollegeRow<Item extends College>({
   onPress,
   detail,
   aside,
+  plain,
   className = "px-4",
 }: CollegeRowProps<Item>) {
   const { t } = useTranslation();
@@ -42,7 +45,7 @@ export function CollegeRow<Item extends College>({
       onPress={() => (onPress ?? openCollege)(college)}
       className={`flex-row items-center gap-3 py-3 ${className}`}
     >
-      <CollegeMark type={college.type} />
+      {!plain && <CollegeMark type={college.type} />}
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center gap-x-1">
           <Text variant="label" className="mr-0.5 shrink">

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, useEffect, useRef } from "react";
+import { type ReactElement, useEffect, useRef, useState } from "react";
 import { Platform, View } from "react-native";
 
 interface ResultListProps<Item> {
@@ -10,6 +10,7 @@ interface ResultListProps<Item> {
   empty: ReactElement;
 }
 
+const DRAW_AHEAD = 300;
 const FOLLOW_NO_ROW = { disabled: true };
 
 // A browser counts the return to the top as a drag, and would close the keyboard while someone types.
@@ -26,6 +27,7 @@ export function ResultList<Item>({
   empty,
 }: ResultListProps<Item>) {
   const list = useRef<FlashListRef<Item>>(null);
+  const [scrolled, setScrolled] = useState(false);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [request]);
@@ -37,6 +39,11 @@ export function ResultList<Item>({
         data={items}
         renderItem={({ item }) => renderItem(item)}
         ListEmptyComponent={empty}
+        // Until the list is scrolled, a keystroke pays only for the rows on screen.
+        drawDistance={scrolled ? DRAW_AHEAD : 0}
+        onScroll={({ nativeEvent }) =>
+          setScrolled(nativeEvent.contentOffset.y > 0)
+        }
         maintainVisibleContentPosition={FOLLOW_NO_ROW}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={DISMISS_KEYBOARD}

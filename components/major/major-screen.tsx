@@ -35,15 +35,17 @@ function OfferingRow({
   college,
   verdict,
   majorName,
-}: Offering & { majorName: string }) {
+  hasProfile,
+}: Offering & { majorName: string; hasProfile: boolean }) {
   const { t } = useTranslation();
-  if (!verdict) return <CollegeRow college={college} />;
+  if (!verdict) return <CollegeRow college={college} plain={hasProfile} />;
 
   const details = verdict.lines.map((line) => describePastLine(t, line));
   if (verdict.name !== majorName)
     details.push(t("library.major.admittedAs", { name: verdict.name }));
   return (
     <CollegeRow
+      plain
       college={college}
       detail={details.join("\n")}
       aside={<OutcomePill outcome={verdict.outcome} />}
@@ -129,9 +131,13 @@ function MajorPage({ major }: { major: MajorDetail }) {
       ListHeaderComponent={header}
       renderItem={({ item, index }) => (
         <View
-          className={`overflow-hidden bg-card ${index === 0 ? "rounded-t-2xl" : ""} ${index === listed.length - 1 ? "rounded-b-2xl" : ""}`}
+          className={`overflow-hidden bg-card ${index === 0 ? "rounded-t-2xl" : "border-t border-field"} ${index === listed.length - 1 ? "rounded-b-2xl" : ""}`}
         >
-          <OfferingRow {...item} majorName={major.name} />
+          <OfferingRow
+            {...item}
+            majorName={major.name}
+            hasProfile={profile !== null}
+          />
         </View>
       )}
       ListEmptyComponent={

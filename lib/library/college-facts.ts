@@ -8,7 +8,7 @@ const MUNICIPALITIES = ["北京", "天津", "上海", "重庆"];
 const PEOPLES = /(朝鲜|土家|蒙古|布依|哈尼|傈僳|哈萨克|柯尔克孜|.族).*自治州$/;
 
 /** What people call a city or prefecture: 武汉 for 武汉市, 延边 for 延边朝鲜族自治州. */
-export const townOf = (city: string): string =>
+const townOf = (city: string): string =>
   city.replace(PEOPLES, "").replace(/(市|地区)$/, "");
 
 /** 湖北武汉, or 北京 alone. 河北工业大学 is registered in Hebei and stands in 天津, so it gets 天津. */

@@ -2,7 +2,7 @@ import groupBy from "lodash/groupBy";
 import sortBy from "lodash/sortBy";
 
 import { type College, ELITE_TAGS } from "@/lib/admission/college";
-import { PROVINCES } from "@/lib/admission/provinces";
+import { provinceOf, PROVINCES } from "@/lib/admission/provinces";
 
 import { addNames, type Dictionary, pairShortNames } from "./dictionary";
 import { nameKey } from "./name-key";
@@ -131,7 +131,11 @@ export function createCollegeSearch<Item extends SearchableCollege>(
     item,
     key: nameKey(item.name),
     formerKeys: item.formerNames.map(nameKey),
-    labels: [item.city],
+    labels: [
+      item.city,
+      provinceOf(item.provinceCode).name,
+      ...item.tags.map((tag) => (tag === "dfc" ? "双一流" : tag)),
+    ],
   }));
   const campuses = groupBy(
     colleges.filter(({ parentId }) => parentId !== null),

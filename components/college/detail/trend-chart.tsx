@@ -15,6 +15,8 @@ import {
 } from "@/lib/library/college-record";
 
 const HEIGHT = 168;
+/** Points above and below the lines, so that a flat line still gets whole-number ticks. */
+const MARGIN = 3;
 const DASHED = [5, 4];
 
 interface TrendChartProps {
@@ -48,6 +50,10 @@ export function TrendChart({ record, ownScores }: TrendChartProps) {
     ] as const
   ).filter(({ yKey }) => data.some((point) => point[yKey] !== null));
 
+  const scores = series.flatMap(({ yKey }) =>
+    data.flatMap((point) => point[yKey] ?? []),
+  );
+
   return (
     <View className="gap-1">
       <View onLayout={onLayout} style={{ height: HEIGHT }} className="-mx-2">
@@ -61,7 +67,11 @@ export function TrendChart({ record, ownScores }: TrendChartProps) {
             height={HEIGHT}
             legend={false}
             showHorizontalGridLines
-            yDomain={{ min: "dataMin", max: "dataMax", nice: true }}
+            yDomain={{
+              min: Math.min(...scores) - MARGIN,
+              max: Math.max(...scores) + MARGIN,
+              nice: true,
+            }}
             theme={{
               background: colors.card,
               plotBackground: colors.card,
