@@ -6,3 +6,8 @@
 img {
   display: inline-block;
 }
+
+/* A sheet slides in from below the screen. If the page could scroll there, focus inside the sheet would drag it along. */
+#root {
+  overflow: clip;
+}
