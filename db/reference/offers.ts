@@ -9,103 +9,135 @@ import {
 } from "@/lib/admission/lines";
 import { provinceOf } from "@/lib/admission/provinces";
 import type { Offer } from "@/lib/admission/report/admissions";
-import { referenceRank } from "@/lib/admission/report/past-lines";
+import {
+  bySelectivity,
+  newestCounted,
+  referenceRank,
+} from "@/lib/admission/report/past-lines";
 import type { PastLine } from "@/lib/admission/report/report";
 import { unpackRequirement } from "@/lib/admission/subjects";
 import { comparableYears, trackIn } from "@/lib/admission/tracks";
-import { DATA_YEARS } from "@/lib/admission/years";
+import { DATA_YEARS, LATEST_YEAR } from "@/lib/admission/years";
 
 import { levelKey, poolKey } from "./schema";
 
-type Cell = number | null;
-type KindRow = [
-  key: number,
-  figure: Figure,
-  rankKind: RankKind,
-  rankBound: Cell,
-];
-type LineRow = [
-  college: number,
-  year: number,
-  score: number,
-  rank: Cell,
-  kind: number,
-];
-/** Ends with a score, rank and kind for each year. */
-type MajorRow = [
-  college: number,
-  title: number,
-  requirement: number,
-  tuition: Cell,
-  admitsApart: number,
-  ...Cell[],
-];
+type Cell = number | null | undefined;
 
-const FIRST_LINE_CELL = 5;
-const CELLS_PER_LINE = 3;
+interface LineKind {
+  figure: Figure;
+  rankKind: RankKind;
+  rankBound: number | null;
+}
 
+const SCORE_LIMIT = 1000;
 const NEWEST_FIRST = [...DATA_YEARS].reverse();
 const IN_POOL = "province = ? AND track = ? AND level = ?";
-const MAIN_LINES = `FROM college_lines WHERE ${IN_POOL} AND year IN (${DATA_YEARS.join()}) AND is_main`;
+const MAIN_LINES = `FROM college_lines WHERE ${IN_POOL} AND year = ? AND is_main`;
 const ORDINARY_MAJORS = `FROM programmes WHERE ${IN_POOL} AND admission_type = ${ADMISSION_TYPES.indexOf("ordinary")}`;
-const WITH_KEYS = "WHERE key IN (SELECT value FROM json_each(?))";
 
-/** A province has some 20,000 majors, and one JSON string crosses the driver far faster than their rows. */
-async function selectAtOnce<Row>(
+const COLLEGE_FIELDS = `'id', id, 'name', name, 'provinceCode', province_code, 'city', city, 'type', type,
+  'tags', json(tags), 'ownership', ownership, 'level', level, 'parentId', parent_id`;
+
+/** A province has up to 20,000 majors, and one JSON string a column crosses the driver far faster than rows do. */
+async function selectColumns(
   db: Sql,
-  row: string,
+  names: string[],
   from: string,
-  params: SqlValue[] = [],
-): Promise<Row[]> {
-  const [result] = await db.all<{ json: string }>(
-    `SELECT json_group_array(${row}) AS json ${from}`,
+  params: SqlValue[],
+): Promise<Cell[][]> {
+  const aggregates = names.map(
+    (name) => `json_group_array(${name}) AS all_${name}`,
+  );
+  const [columns] = await db.all<Record<string, string>>(
+    `SELECT ${aggregates.join()} ${from}`,
     params,
   );
-  return JSON.parse(result?.json ?? "[]") as Row[];
+  return names.map(
+    (name) => JSON.parse(columns?.[`all_${name}`] ?? "[]") as Cell[],
+  );
 }
 
 async function selectByKey<Value>(
   db: Sql,
   table: string,
   fields: string,
-  keys: number[],
-): Promise<Map<number, Value>> {
-  const row = `json_array(key, json_object(${fields}))`;
-  return new Map(
-    await selectAtOnce<[number, Value]>(db, row, `FROM ${table} ${WITH_KEYS}`, [
-      JSON.stringify([...new Set(keys)]),
-    ]),
+  keys?: Cell[],
+): Promise<Map<Cell, Value>> {
+  const [result] = await db.all<{ keys: string; objects: string }>(
+    `SELECT json_group_array(key) AS keys, json_group_array(json_object(${fields})) AS objects FROM ${table}
+     ${keys ? "WHERE key IN (SELECT value FROM json_each(?))" : ""}`,
+    keys && [JSON.stringify([...new Set(keys)])],
   );
+  const found = JSON.parse(result?.keys ?? "[]") as number[];
+  const objects = JSON.parse(result?.objects ?? "[]") as Value[];
+  return new Map(objects.map((object, index) => [found[index], object]));
 }
 
-/** Makes one year's lines from their cells. */
-function lineReader(
+/** Makes one year's lines from its score, rank and kind columns. Rows with equal cells share one object. */
+function toLines(
   pool: Pool,
   year: number,
-  kinds: ReadonlyMap<Cell | undefined, KindRow>,
+  kinds: Map<Cell, LineKind>,
+  [scores = [], ranks = [], kindKeys = []]: Cell[][],
 ) {
   const province = provinceOf(pool.provinceCode);
   const track = trackIn(province, pool.track, year);
   const counted = comparableYears(province).includes(year);
+  const made = new Map<number, PastLine>();
 
-  return (score?: Cell, rank?: Cell, kindKey?: Cell): PastLine | null => {
-    const kind = kinds.get(kindKey);
-    if (!kind || typeof score !== "number") return null;
-    const { 1: figure, 2: rankKind, 3: rankBound } = kind;
+  return scores.map((score, row) => {
+    if (typeof score !== "number") return undefined;
+    const key = (kindKeys[row] ?? 0) * SCORE_LIMIT + score;
+    const same = made.get(key);
+    if (same && (ranks[row] === null || ranks[row] === same.rank)) return same;
+
+    const kind = kinds.get(kindKeys[row]);
+    if (!kind) return undefined;
+    const { figure, rankKind, rankBound } = kind;
     const bound =
       rankKind === "within" || rankKind === "beyond" || rankKind === "ceiling"
         ? rankKind
         : null;
-    return {
+    const line: PastLine = {
       year,
       track,
       score,
-      rank: rank ?? rankBound,
+      rank: ranks[row] ?? rankBound,
       bound,
       figure,
       counted,
     };
-  };
+    made.set(key, line);
+    return line;
+  });
+}
+
+const isLine = (line: PastLine | undefined) => line !== undefined;
+
+async function readCollegeLines(
+  db: Sql,
+  pool: Pool,
+  level: Level,
+  kinds: Map<Cell, LineKind>,
+): Promise<Map<Cell, PastLine[]>> {
+  const byCollege = new Map<Cell, PastLine[]>();
+  for (const year of NEWEST_FIRST) {
+    const params = [...poolKey(pool), levelKey(level), year];
+    const [colleges = [], ...cells] = await selectColumns(
+      db,
+      ["college", "score", "rank", "kind"],
+      MAIN_LINES,
+      params,
+    );
+    toLines(pool, year, kinds, cells).forEach((line, row) => {
+      if (line)
+        byCollege.set(
+          colleges[row],
+          (byCollege.get(colleges[row]) ?? []).concat(line),
+        );
+    });
+  }
+  return byCollege;
 }
 
 /** Each college's ordinary lines and majors at one level. */
@@ -114,84 +146,75 @@ export async function readOffers(
   pool: Pool,
   level: Level,
 ): Promise<{ offers: Offer[]; titles: MajorTitle[] }> {
-  const params = [...poolKey(pool), levelKey(level)];
-  const yearCells = NEWEST_FIRST.map(
-    (year) => `score_${year}, rank_${year}, kind_${year}`,
-  ).join();
-  const [kindRows, lineRows, majorRows] = await Promise.all([
-    selectAtOnce<KindRow>(
-      db,
-      "json_array(key, figure, rank_kind, rank_bound)",
-      "FROM line_kinds",
-    ),
-    selectAtOnce<LineRow>(
-      db,
-      "json_array(college, year, score, rank, kind)",
-      MAIN_LINES,
-      params,
-    ),
-    selectAtOnce<MajorRow>(
-      db,
-      `json_array(college, title, requirement, tuition, admits_apart, ${yearCells})`,
-      ORDINARY_MAJORS,
-      params,
-    ),
+  const kinds = await selectByKey<LineKind>(
+    db,
+    "line_kinds",
+    "'figure', figure, 'rankKind', rank_kind, 'rankBound', rank_bound",
+  );
+  const collegeLines = await readCollegeLines(db, pool, level, kinds);
+  const colleges = await selectByKey<College>(db, "colleges", COLLEGE_FIELDS, [
+    ...collegeLines.keys(),
   ]);
-  const [colleges, titles] = await Promise.all([
-    selectByKey<College>(
-      db,
-      "colleges",
-      `'id', id, 'name', name, 'provinceCode', province_code, 'city', city, 'type', type, 'tags', json(tags),
-       'ownership', ownership, 'level', level, 'parentId', parent_id`,
-      lineRows.map((row) => row[0]),
-    ),
-    selectByKey<MajorTitle>(
-      db,
-      "programme_titles",
-      "'name', name, 'fieldCodes', json(field_codes)",
-      majorRows.map((row) => row[1]),
-    ),
-  ]);
-
-  const kinds = new Map(kindRows.map((row) => [row[0], row]));
-  const readers = NEWEST_FIRST.map((year) => lineReader(pool, year, kinds));
-  const offers = new Map<number, Offer>();
+  const offers = new Map<Cell, Offer>();
   colleges.forEach((college, key) =>
-    offers.set(key, { college, lines: [], majors: [] }),
+    offers.set(key, {
+      college,
+      lines: collegeLines.get(key) ?? [],
+      majors: [],
+    }),
   );
 
-  for (const [college, year, score, rank, kind] of lineRows.sort(
-    (a, b) => b[1] - a[1],
-  )) {
-    const line = readers[NEWEST_FIRST.indexOf(year)]?.(score, rank, kind);
-    if (line) offers.get(college)?.lines.push(line);
-  }
+  const yearColumns = NEWEST_FIRST.flatMap((year) => [
+    `score_${year}`,
+    `rank_${year}`,
+    `kind_${year}`,
+  ]);
+  const [
+    collegeKeys = [],
+    titleKeys = [],
+    requirements = [],
+    tuitions = [],
+    admitsApart = [],
+    ...cells
+  ] = await selectColumns(
+    db,
+    [
+      "college",
+      "title",
+      "requirement",
+      "tuition",
+      "admits_apart",
+      ...yearColumns,
+    ],
+    ORDINARY_MAJORS,
+    [...poolKey(pool), levelKey(level)],
+  );
+  const titles = await selectByKey<MajorTitle>(
+    db,
+    "programme_titles",
+    "'name', name, 'fieldCodes', json(field_codes)",
+    titleKeys,
+  );
+  const linesByYear = NEWEST_FIRST.map((year) =>
+    toLines(pool, year, kinds, cells.splice(0, 3)),
+  );
 
-  majorRows.forEach((row) => {
-    const {
-      0: college,
-      1: titleKey,
-      2: requirement,
-      3: tuition,
-      4: admitsApart,
-    } = row;
-    const title = titles.get(titleKey);
+  collegeKeys.forEach((college, row) => {
+    const title = titles.get(titleKeys[row]);
     if (!title) return;
-    const lines: PastLine[] = [];
-    readers.forEach((read, index) => {
-      const at = FIRST_LINE_CELL + index * CELLS_PER_LINE;
-      const line = read(row[at], row[at + 1], row[at + 2]);
-      if (line) lines.push(line);
-    });
+    const years = linesByYear.map((ofYear) => ofYear[row]);
+    const lines = years.every(isLine) ? years : years.filter(isLine);
     offers.get(college)?.majors.push({
       title,
-      requirement: unpackRequirement(requirement),
-      tuition,
-      admitsApart: admitsApart === 1,
+      requirement: unpackRequirement(requirements[row] ?? 0),
+      tuition: tuitions[row] ?? null,
+      admitsApart: admitsApart[row] === 1,
       lines,
+      newest: newestCounted(lines),
       refRank: referenceRank(lines),
     });
   });
+  offers.forEach(({ majors }) => majors.sort(bySelectivity));
   return { offers: [...offers.values()], titles: [...titles.values()] };
 }
 
@@ -203,6 +226,7 @@ export async function hasLines(
   const rows = await db.all(`SELECT 1 ${MAIN_LINES} LIMIT 1`, [
     ...poolKey(pool),
     levelKey(level),
+    LATEST_YEAR,
   ]);
   return rows.length > 0;
 }

@@ -9,6 +9,7 @@ import type { Sql } from "@/db/database";
 import { openNodeDatabase } from "@/db/node";
 import type { Level } from "@/lib/admission/college";
 import type { Province } from "@/lib/admission/provinces";
+import { DATA_YEARS } from "@/lib/admission/years";
 import { buildReference } from "@/scripts/data/build";
 import { REFERENCE_FILE } from "@/scripts/data/output";
 
@@ -74,12 +75,20 @@ async function testLevel(shipped: Sql, later: Sql, level: Level) {
   });
   const overall = scoreItems(results.flatMap(({ items }) => items));
   printRow("All", overall);
+  const estimated = trials.flatMap((trial) =>
+    runTrial(trial, weightsWithout(trial.admissions.scale.province), {
+      slipRank: undefined,
+    }),
+  );
+  const fromScore = scoreItems(estimated);
+  printRow("All, from the score alone", fromScore);
 
   const summary = {
     testYear: TEST_YEAR,
     provinceTracks: trials.length,
     reports: trials.flatMap((trial) => trial.profiles).length,
     ...overall,
+    safeHeldFromScore: fromScore.safeHeld,
     lowestSafeHeld: Math.min(
       ...results.map(({ score }) => score.safeHeld).filter(Number.isFinite),
     ),
@@ -98,7 +107,11 @@ async function testLevel(shipped: Sql, later: Sql, level: Level) {
 async function main() {
   const { values } = parseArgs({ options: { write: { type: "boolean" } } });
   await buildReference();
-  await buildReference({ years: [TEST_YEAR], file: TEST_YEAR_FILE });
+  // Repairs check a line against the other years, so this file holds them all. Only its test year is read.
+  await buildReference({
+    years: [...DATA_YEARS, TEST_YEAR],
+    file: TEST_YEAR_FILE,
+  });
   const shipped = openNodeDatabase(REFERENCE_FILE, { readonly: true });
   const later = openNodeDatabase(TEST_YEAR_FILE, { readonly: true });
 

@@ -25,7 +25,6 @@ const PER_BAND = 10;
 const LOWEST_RATIO = 0.5;
 const STEPS_FROM_NOTHING = 10;
 const FIRST_SPREAD = 0.3;
-const TOP_RANKS = 500;
 
 /** Evenly spaced colleges of each band, so that the fit does not depend on how reports choose their ten. */
 export function samplesOf({ admissions, profiles, outcomes }: Trial): Sample[] {
@@ -125,14 +124,12 @@ export function refit(weights: Terms, samples: readonly Sample[]): Terms {
   return improve(improve(improve(weights, samples), samples), samples);
 }
 
-/** The logistic scale of a year's change in the top colleges' scores, for lines that are compared by score. */
+/** The logistic scale of a year's change in a line's score, for candidates whose rank is not known. */
 export function fitPointSpread(trials: readonly Trial[]): number {
   const changes = trials.flatMap(({ admissions, outcomes }) =>
     admissions.optionsFor([]).flatMap(({ college, newest }) => {
       const outcome = outcomes.get(college.id);
-      return outcome && (newest.rank ?? Infinity) <= TOP_RANKS
-        ? [outcome.score - newest.score]
-        : [];
+      return outcome ? [outcome.score - newest.score] : [];
     }),
   );
   return round(median(changes.map(Math.abs)) / Math.log(3), 1);

@@ -2,6 +2,7 @@ import groupBy from "lodash/groupBy";
 import meanBy from "lodash/meanBy";
 import sumBy from "lodash/sumBy";
 
+import type { Profile } from "@/lib/admission/profile";
 import { createAdmissions } from "@/lib/admission/report/admissions";
 import type { Band } from "@/lib/admission/report/bands";
 import { buildReport } from "@/lib/admission/report/build";
@@ -22,11 +23,13 @@ export interface ScoredItem {
 export function runTrial(
   { admissions, profiles, outcomes }: Trial,
   weights: Terms,
+  change: Partial<Profile> = {},
 ): ScoredItem[] {
   const refitted = createAdmissions(admissions, weights);
   return profiles.flatMap((profile) =>
-    buildReport(refitted, profile).items.map(
-      ({ college, band, ratio, odds }) => {
+    buildReport(refitted, { ...profile, ...change })
+      .items.filter((item) => item.band !== null)
+      .map(({ college, band, ratio, odds }) => {
         const outcome = outcomes.get(college.id);
         return {
           band,
@@ -34,8 +37,7 @@ export function runTrial(
           odds: odds ?? NaN,
           held: outcome ? profile.slipRank <= outcome.rank : null,
         };
-      },
-    ),
+      }),
   );
 }
 

@@ -1,3 +1,4 @@
+import meanBy from "lodash/meanBy";
 import memoize from "lodash/memoize";
 
 import type { College, Level } from "../college";
@@ -15,11 +16,11 @@ import {
 import oddsModel from "./odds-model.json";
 import { prepareOptions, type Option } from "./options";
 import { outlookOf, termReader, type Terms } from "./outlook";
-import { isRanked } from "./past-lines";
+import { isRanked, type Target } from "./past-lines";
 import type { PastLine } from "./report";
 
 /** An ordinary major of the current plan. */
-export interface OfferedMajor {
+export interface OfferedMajor extends Target {
   title: MajorTitle;
   requirement: SubjectRequirement;
   tuition: number | null;
@@ -27,7 +28,6 @@ export interface OfferedMajor {
   admitsApart: boolean;
   /** Newest first. */
   lines: PastLine[];
-  refRank: number | null;
 }
 
 /** What one college offers the candidates of a province and track. */
@@ -35,6 +35,7 @@ export interface Offer {
   college: College;
   /** Its ordinary line in each year, newest first. */
   lines: PastLine[];
+  /** Most selective first. */
   majors: OfferedMajor[];
 }
 
@@ -52,9 +53,42 @@ export interface AdmissionFacts {
 export interface Admissions extends AdmissionFacts {
   /** Most lines have a rank of their own, rather than none or only "beyond the table". */
   hasRanks: boolean;
+  /** The part of the outlooks that all colleges share: mostly the growth or shrinking of the track. */
+  sharedShift: number;
   /** The colleges that these subjects can enter, most selective first. */
   optionsFor(subjects: readonly Subject[]): Option[];
-  titlesIn(field: string): MajorTitle[];
+  /** Each college's majors in any of these fields, most selective first. */
+  majorsIn(fields: readonly string[]): ReadonlyMap<College, OfferedMajor[]>;
+}
+
+/** Fields combine without limit, so a long-lived server must not keep every search. */
+const KEPT_SEARCHES = 100;
+
+function fieldFinder({
+  level,
+  titles,
+  offers,
+}: AdmissionFacts): Admissions["majorsIn"] {
+  const fieldTest =
+    level === "vocational" ? vocationalFieldTest : undergraduateFieldTest;
+  const searches = new Map<string, Map<College, OfferedMajor[]>>();
+
+  return (fields) => {
+    const kept = searches.get(fields.join());
+    if (kept) return kept;
+
+    const wanted = new Set(
+      fields.flatMap((field) => titles.filter(fieldTest(field))),
+    );
+    const byCollege = new Map<College, OfferedMajor[]>();
+    for (const { college, majors } of wanted.size > 0 ? offers : []) {
+      const inField = majors.filter((major) => wanted.has(major.title));
+      if (inField.length > 0) byCollege.set(college, inField);
+    }
+    if (searches.size === KEPT_SEARCHES) searches.clear();
+    searches.set(fields.join(), byCollege);
+    return byCollege;
+  };
 }
 
 /** The back-test passes `weights` that were fitted without this province. */
@@ -63,20 +97,22 @@ export function createAdmissions(
   weights: Terms = oddsModel[facts.level],
 ): Admissions {
   const termsOf = termReader(facts.scale, facts.level);
-  const fieldTest =
-    facts.level === "vocational" ? vocationalFieldTest : undergraduateFieldTest;
+
   const ranked = facts.offers.filter(({ lines }) =>
     lines.some((line) => isRanked(line) && line.bound !== "beyond"),
   );
+  const optionsFor = prepareOptions(facts.offers, (history) =>
+    outlookOf(termsOf(history), weights),
+  );
+  const outlooks = optionsFor([]).flatMap((option) => option.outlook ?? []);
+
   return {
     ...facts,
     hasRanks: ranked.length > facts.offers.length / 2,
-    optionsFor: memoize(
-      prepareOptions(facts.offers, (history) =>
-        outlookOf(termsOf(history), weights),
-      ),
-      (allOf) => packRequirement({ allOf, anyOf: [] }),
+    sharedShift: meanBy(outlooks, (outlook) => outlook.shift),
+    optionsFor: memoize(optionsFor, (allOf) =>
+      packRequirement({ allOf, anyOf: [] }),
     ),
-    titlesIn: memoize((field: string) => facts.titles.filter(fieldTest(field))),
+    majorsIn: fieldFinder(facts),
   };
 }

@@ -5,7 +5,6 @@ import { BAND_CAP, BANDS, type Band } from "./bands";
 import { findObstacle } from "./build";
 import { toCandidate, type Candidate } from "./candidate";
 import { sortItems, toItem } from "./item";
-import { majorsWithinReach } from "./placing";
 import { findProspects, noProspects } from "./prospects";
 import type { Report, ReportItem } from "./report";
 import { toWish } from "./wishes";
@@ -61,22 +60,12 @@ export function countMatches(
 ): MatchCounts {
   const candidate = toCandidate(admissions, profile);
   const { bands, byScore } = prospectsOf(candidate);
-  const colleges = [...BANDS.flatMap((band) => bands[band]), ...byScore].map(
-    (option) => ({
-      college: option.college,
-      majors: majorsWithinReach(candidate, option),
-    }),
-  );
+  const options = [...BANDS.flatMap((band) => bands[band]), ...byScore];
   return {
-    total: colleges.length,
+    total: options.length,
     of(key, values) {
-      const { isMet } = toWish(
-        { key, values, weight: 1 },
-        admissions,
-        candidate.wanted,
-      );
-      return colleges.filter(({ college, majors }) => isMet(college, majors))
-        .length;
+      const { isMet } = toWish({ key, values, weight: 1 }, admissions);
+      return options.filter((option) => isMet(candidate, option)).length;
     },
   };
 }

@@ -1,4 +1,3 @@
-import type { MajorTitle } from "../fields";
 import type { Profile } from "../profile";
 import { standingOf, type Scale, type Standing } from "../standing";
 import type { Admissions } from "./admissions";
@@ -12,12 +11,14 @@ export interface Candidate {
   standing: Standing;
   /** Null when the candidate or the lines have no usable rank. */
   rank: number | null;
+  /** Set when the rank is known only to be within the table's top row. */
+  topRowSize: number | null;
   /** The score on the scale of the latest lines. */
   score: number;
   isOpen: OpenTest;
   wishes: Wish[];
-  /** The titles of every field that was asked for. */
-  wanted: ReadonlySet<MajorTitle>;
+  /** Each college's majors in the fields that were asked for. */
+  wanted: ReturnType<Admissions["majorsIn"]>;
 }
 
 /** A slip rank gives the score exactly inside the table, and only a limit outside it. */
@@ -42,17 +43,16 @@ export function toCandidate(
   const fields = profile.priorities.flatMap(({ key, values }) =>
     key === "field" ? values : [],
   );
-  const wanted = new Set(fields.flatMap((field) => admissions.titlesIn(field)));
+
   return {
     admissions,
     profile,
     standing,
     rank: admissions.hasRanks ? standing.rank : null,
+    topRowSize: standing.source === "topRow" ? standing.rank : null,
     score: scoreOnScale(admissions.scale, standing, profile.score),
     isOpen: openTo(profile.subjects),
-    wishes: profile.priorities.map((priority) =>
-      toWish(priority, admissions, wanted),
-    ),
-    wanted,
+    wishes: profile.priorities.map((priority) => toWish(priority, admissions)),
+    wanted: admissions.majorsIn(fields),
   };
 }

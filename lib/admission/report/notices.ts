@@ -1,5 +1,6 @@
 import type { Level } from "../college";
 import { entryLine } from "../control-lines";
+import { hasThreeSubjectVocationalScores } from "../coverage";
 import type { FormUnit } from "../provinces";
 import { comparableYears, type Track } from "../tracks";
 import { DATA_YEARS } from "../years";
@@ -81,8 +82,6 @@ const STANDING_NOTES: Notice["kind"][] = [
 export const isWarning = (notice: Notice): boolean =>
   !STANDING_NOTES.includes(notice.kind);
 
-/** Their 专科 lines count three subjects, so a total score cannot be compared with them. */
-const THREE_SUBJECT_VOCATIONAL = ["11", "12"];
 const TIBET = "54";
 const TINY_RANK = 500;
 
@@ -126,8 +125,8 @@ export function findLineObstacle(candidate: Candidate): Notice | null {
 /** What the data lacks for any advice at this level, if it does. */
 export function findDataObstacle({ admissions }: Candidate): Notice | null {
   const { level, offers, scale } = admissions;
-  const { code, name: province, authority } = scale.province;
-  if (level === "vocational" && THREE_SUBJECT_VOCATIONAL.includes(code))
+  const { name: province, authority } = scale.province;
+  if (level === "vocational" && hasThreeSubjectVocationalScores(scale.province))
     return { kind: "vocationalOtherScale", province, authority };
   return offers.length === 0
     ? { kind: "noLines", province, level, authority }
@@ -137,7 +136,7 @@ export function findDataObstacle({ admissions }: Candidate): Notice | null {
 export function hasVocationalReport({ admissions }: Candidate): boolean {
   return (
     admissions.hasVocationalLines &&
-    !THREE_SUBJECT_VOCATIONAL.includes(admissions.scale.province.code)
+    !hasThreeSubjectVocationalScores(admissions.scale.province)
   );
 }
 

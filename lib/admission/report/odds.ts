@@ -1,17 +1,54 @@
+import { rankOfScore, type RankTable } from "../rank-table";
 import type { Candidate } from "./candidate";
 import oddsModel from "./odds-model.json";
 import type { Option } from "./options";
-import { chanceAt, logistic } from "./outlook";
+import { chanceAt, logistic, TAIL_POWER, type Outlook } from "./outlook";
 import { pointsAbove, ratioOf } from "./placing";
 
 /** No college is certain, either way. */
 const DOUBT = 0.01;
 
-export function oddsOf(candidate: Candidate, option: Option): number {
+function worstRankAt(table: RankTable, score: number): number {
+  const found = rankOfScore(table, score);
+  return found.kind === "ranked"
+    ? found.band[1]
+    : (table.at(-1)?.cumulativeRank ?? 1);
+}
+
+/**
+ * A rank estimated from the old table is on the old scale, so the drift that all ranks share from year to year
+ * does not apply to it. And an easier or harder paper would move it, which widens the spread.
+ */
+function outlookForEstimate(
+  { admissions, score }: Candidate,
+  { shift, spread }: Outlook,
+): Outlook {
+  const { table } = admissions.scale;
+  const points = oddsModel.pointSpread;
+  const rankDoubt =
+    Math.log(
+      worstRankAt(table, score - points) / worstRankAt(table, score + points),
+    ) / 2;
+  return {
+    shift: shift - admissions.sharedShift,
+    spread: Math.hypot(spread, TAIL_POWER * rankDoubt),
+  };
+}
+
+function chanceOf(candidate: Candidate, option: Option): number {
   const ratio = ratioOf(candidate, option);
-  const chance =
-    ratio !== null && option.outlook
-      ? chanceAt(option.outlook, ratio)
-      : logistic(pointsAbove(candidate, option.newest) / oddsModel.pointSpread);
-  return Math.min(Math.max(chance, DOUBT), 1 - DOUBT);
+  if (ratio === null || !option.outlook)
+    return logistic(
+      pointsAbove(candidate, option.newest) / oddsModel.pointSpread,
+    );
+  return chanceAt(
+    candidate.standing.source === "slip"
+      ? option.outlook
+      : outlookForEstimate(candidate, option.outlook),
+    ratio,
+  );
+}
+
+export function oddsOf(candidate: Candidate, option: Option): number {
+  return Math.min(Math.max(chanceOf(candidate, option), DOUBT), 1 - DOUBT);
 }

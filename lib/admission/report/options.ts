@@ -9,6 +9,7 @@ import {
   referenceRank,
 } from "./past-lines";
 import type { PastLine } from "./report";
+import { restrictionOf, type Restriction } from "./restrictions";
 
 /** A college as it stands for one combination of subjects. */
 export interface Option {
@@ -22,6 +23,7 @@ export interface Option {
   /** Null when there is no rank to reason from. */
   history: History | null;
   outlook: Outlook | null;
+  restriction: Restriction | null;
   /** The lowest open major, when it stands in for a line that closed majors set. */
   standIn: OfferedMajor | null;
 }
@@ -88,6 +90,7 @@ function toOption(
     refRank,
     history,
     outlook: history && forecast(history),
+    restriction: restrictionOf(college),
     standIn,
   };
 }
@@ -134,26 +137,19 @@ export function prepareOptions(
   forecast: Forecast,
 ): (subjects: readonly Subject[]) => Option[] {
   const unrestricted = offers
-    .map(({ college, lines, majors: unsorted }) => {
-      const majors = [...unsorted].sort(bySelectivity);
-      return toOption(
-        { college, majors, lines },
-        lineSetters(majors),
-        forecast,
-        null,
-      );
-    })
+    .map((offer) => toOption(offer, lineSetters(offer.majors), forecast, null))
     .filter((option) => option !== null)
     .sort(bySelectivity);
 
-  const lowest = unrestricted.map(lowestMajors);
+  let lowest: OfferedMajor[][] | undefined;
 
   return (subjects) => {
     if (subjects.length === 0) return unrestricted;
     const isOpen = openTo(subjects);
+    lowest ??= unrestricted.map(lowestMajors);
     return unrestricted
       .map((option, index) =>
-        lowest[index]?.every(isOpen)
+        lowest?.[index]?.every(isOpen)
           ? option
           : narrow(option, isOpen, forecast),
       )

@@ -20,17 +20,15 @@ export function referenceRank(lines: readonly PastLine[]): number | null {
 }
 
 /** A college or a major. */
-export interface Lined {
+export interface Target {
   refRank: number | null;
-  lines: PastLine[];
+  /** The newest counted line. */
+  newest: PastLine | undefined;
 }
 
 /** Hardest first. Scores order the lines that have no rank, or that share one bound for it. */
-export function bySelectivity(a: Lined, b: Lined): number {
-  const byRank =
-    (a.refRank ?? Number.MAX_VALUE) - (b.refRank ?? Number.MAX_VALUE);
-  return (
-    byRank ||
-    (newestCounted(b.lines)?.score ?? 0) - (newestCounted(a.lines)?.score ?? 0)
-  );
+export function bySelectivity(a: Target, b: Target): number {
+  if (a.refRank === b.refRank)
+    return (b.newest?.score ?? 0) - (a.newest?.score ?? 0);
+  return (a.refRank ?? Infinity) < (b.refRank ?? Infinity) ? -1 : 1;
 }

@@ -1,10 +1,11 @@
+import sortBy from "lodash/sortBy";
+
 import { BAND_CAP, isRiskier, type Band } from "./bands";
 import type { Candidate } from "./candidate";
-import { oddsOf } from "./odds";
 import type { Option } from "./options";
+import { chanceAt } from "./outlook";
 import { easiestMajorBand, ratioOf } from "./placing";
-import { matchOf } from "./prospects";
-import { restrictionOf } from "./restrictions";
+import { matchScoreOf } from "./wishes";
 
 /** A stretch of a band's ratios, from `from` up to the rung before it, and how many of the ten it gets. */
 interface Rung {
@@ -37,14 +38,15 @@ interface Contender {
 
 /** What a counsellor would prefer among colleges with like lines and equal matches. */
 function appealOf(
-  { profile, standing }: Candidate,
-  { college, newest, history }: Option,
+  { admissions, profile, standing }: Candidate,
+  { college, newest, history, restriction }: Option,
   hasMajor: boolean,
 ): number {
   const isDoubtful =
     !hasMajor ||
     newest.year !== standing.year ||
-    restrictionOf(college) !== null;
+    restriction !== null ||
+    college.level !== admissions.level;
   return (
     college.tags.length +
     Number(college.ownership === "public") +
@@ -57,51 +59,58 @@ function appealOf(
 /** How many points of appeal the whole range of odds is worth. A safe college is there to hold. */
 const ODDS_WORTH: Record<Band, number> = { reach: 0, match: 12, safe: 150 };
 
+const SURE_ENOUGH = 0.99;
+
 function toContender(
   candidate: Candidate,
   band: Band,
   option: Option,
 ): Contender {
-  const odds = oddsOf(candidate, option);
+  const ratio = ratioOf(candidate, option) ?? 1;
+  // The odds of a rank that is right: doubt about an estimate is the same for every college.
+  const odds = option.outlook ? chanceAt(option.outlook, ratio) : 0;
   const majorBand = easiestMajorBand(candidate, option);
   const hasMajor = majorBand !== null && !isRiskier(majorBand, band);
   return {
     option,
-    ratio: ratioOf(candidate, option) ?? Infinity,
+    ratio,
     odds,
-    match: matchOf(candidate, option),
+    match: matchScoreOf(candidate, option),
     hasMajor,
-    merit: appealOf(candidate, option, hasMajor) + ODDS_WORTH[band] * odds,
+    merit:
+      appealOf(candidate, option, hasMajor) +
+      ODDS_WORTH[band] * Math.min(odds, SURE_ENOUGH),
   };
 }
 
 const bestFirst = (a: Contender, b: Contender) =>
   b.match - a.match || b.merit - a.merit;
 
+const hasRoom = (rung?: Rung) => (rung && rung.places > 0 ? 1 : 0);
+
 /** Better matches always come first. Among equal ones, the places are spread over the rungs. */
-function climb(contenders: Contender[], rungs: Rung[]): Contender[] {
+function climb(contenders: Contender[], ladder: Rung[]): Contender[] {
+  const rungs = ladder.map((rung) => ({ ...rung }));
+  const waiting = contenders.map((contender) => ({
+    contender,
+    rung: rungs.find(({ from }) => contender.ratio >= from),
+  }));
   const picked: Contender[] = [];
-  const rungOf = ({ ratio }: Contender) =>
-    rungs.find((rung) => ratio >= rung.from);
-  const taken = new Map<Rung | undefined, number>();
-  const take = (contender: Contender) => {
-    if (picked.length === BAND_CAP) return;
-    picked.push(contender);
-    taken.set(rungOf(contender), (taken.get(rungOf(contender)) ?? 0) + 1);
-  };
 
-  let passedOver: Contender[] = [];
-  contenders.sort(bestFirst).some((contender, index) => {
-    const rung = rungOf(contender);
-    if ((taken.get(rung) ?? 0) < (rung?.places ?? 0)) take(contender);
-    else passedOver.push(contender);
-
-    if (contenders[index + 1]?.match !== contender.match) {
-      passedOver.forEach(take);
-      passedOver = [];
+  while (picked.length < BAND_CAP) {
+    let [best] = waiting;
+    if (!best) break;
+    for (const entry of waiting) {
+      const lead: number =
+        entry.contender.match - best.contender.match ||
+        hasRoom(entry.rung) - hasRoom(best.rung) ||
+        entry.contender.merit - best.contender.merit;
+      if (lead > 0) best = entry;
     }
-    return picked.length === BAND_CAP;
-  });
+    waiting.splice(waiting.indexOf(best), 1);
+    if (best.rung) best.rung.places -= 1;
+    picked.push(best.contender);
+  }
   return picked;
 }
 
@@ -117,14 +126,19 @@ function pickSafe(candidate: Candidate, options: Option[]): Contender[] {
     odds >= FIRM.odds &&
     option.history?.ranks.every((line) => rank <= FIRM.worstRatio * line);
 
+  const picked = climb(near.filter(isFirm), LADDERS.safe);
   // Top scorers, and those near the control line, have few colleges on the ladder: the nearest fill it.
-  const picked = [
-    ...climb(near.filter(isFirm), LADDERS.safe),
-    ...near
+  if (picked.length < BAND_CAP) {
+    const shaky = near
       .filter((contender) => !isFirm(contender))
-      .sort((a, b) => b.merit - a.merit),
-    ...far.slice(0, BAND_CAP).map(contend),
-  ].slice(0, BAND_CAP);
+      .sort((a, b) => b.merit - a.merit);
+    picked.push(
+      ...[...shaky, ...far.slice(0, BAND_CAP).map(contend)].slice(
+        0,
+        BAND_CAP - picked.length,
+      ),
+    );
+  }
 
   const poorest = Math.min(...picked.map(({ match }) => match));
   if (candidate.wishes.length === 0 || poorest === 1) return picked;
@@ -140,13 +154,32 @@ function pickSafe(candidate: Candidate, options: Option[]): Contender[] {
   return [...picked, ...guests].sort(bestFirst).slice(0, BAND_CAP);
 }
 
+/** Keeps the given order among equal matches. */
+function bestMatches(
+  candidate: Candidate,
+  options: Option[],
+  count: number,
+): Option[] {
+  return sortBy(options, (option) => -matchScoreOf(candidate, option)).slice(
+    0,
+    count,
+  );
+}
+
 /** Chooses a band's ten from all of its colleges, which come most selective first. See docs/method.md. */
 export function pickBand(
   candidate: Candidate,
   band: Band,
   options: Option[],
 ): Option[] {
-  if (options.length <= BAND_CAP) return options;
+  const [highest] = options;
+  // Where the band starts with lines compared by score, there are no ratios to spread it over.
+  if (
+    !highest ||
+    options.length <= BAND_CAP ||
+    ratioOf(candidate, highest) === null
+  )
+    return bestMatches(candidate, options, BAND_CAP);
   const picked =
     band === "safe"
       ? pickSafe(candidate, options)
@@ -161,13 +194,12 @@ const BY_SCORE = { cap: 3 * BAND_CAP, nearest: 100 };
 
 /** The best matches among the lines nearest the score. */
 export function pickByScore(candidate: Candidate, options: Option[]): Option[] {
-  const distance = (option: Option) =>
-    Math.abs(candidate.score - option.newest.score);
-  return [...options]
-    .sort((a, b) => distance(a) - distance(b))
-    .slice(0, BY_SCORE.nearest)
-    .map((option) => ({ option, match: matchOf(candidate, option) }))
-    .sort((a, b) => b.match - a.match)
-    .slice(0, BY_SCORE.cap)
-    .map(({ option }) => option);
+  const nearestFirst = sortBy(options, (option) =>
+    Math.abs(candidate.score - option.newest.score),
+  );
+  return bestMatches(
+    candidate,
+    nearestFirst.slice(0, BY_SCORE.nearest),
+    BY_SCORE.cap,
+  );
 }

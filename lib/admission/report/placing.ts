@@ -2,8 +2,10 @@ import type { OfferedMajor } from "./admissions";
 import { BAND_EDGES, bandOfRatio, type Band } from "./bands";
 import type { Candidate } from "./candidate";
 import type { Option } from "./options";
-import { newestCounted, type Lined } from "./past-lines";
+import type { Target } from "./past-lines";
 import type { PastLine, Placing } from "./report";
+
+const REACH_EDGE = BAND_EDGES.reach;
 
 /** Without ranks, a line this far above the score is still worth listing. */
 const REACH_POINTS = 10;
@@ -13,21 +15,19 @@ const CEILING = { extraPoints: 5, clearRatio: 0.25 };
 
 /** True where a ratio would mislead, because the candidate's rank or the line's is known only as "within the top N". */
 function comparesScores(
-  { standing }: Candidate,
-  { lines }: Lined,
-  rank: number,
+  { topRowSize }: Candidate,
+  newest: PastLine | undefined,
   ratio: number,
 ): boolean {
-  const newest = newestCounted(lines);
   if (
-    standing.source === "topRow" &&
-    (ratio >= 1 || (newest?.rank ?? Infinity) <= rank)
+    topRowSize !== null &&
+    (ratio >= 1 || (newest?.rank ?? Infinity) <= topRowSize)
   )
     return true;
-  if (ratio > BAND_EDGES.reach) return false;
+  if (ratio > REACH_EDGE || !newest?.bound) return false;
   return (
-    newest?.bound === "within" ||
-    (newest?.bound === "ceiling" && ratio > CEILING.clearRatio)
+    newest.bound === "within" ||
+    (newest.bound === "ceiling" && ratio > CEILING.clearRatio)
   );
 }
 
@@ -39,52 +39,51 @@ export function pointsAbove(candidate: Candidate, line: PastLine): number {
   );
 }
 
-export function bandOf(candidate: Candidate, target: Lined): Band | null {
-  const { rank } = candidate;
-  if (rank === null || target.refRank === null) return null;
-  const ratio = rank / target.refRank;
-  if (!comparesScores(candidate, target, rank, ratio))
-    return bandOfRatio(ratio);
-
-  // Scores move by ten points between years, so they alone never make a college safe.
-  const newest = newestCounted(target.lines);
-  return newest && pointsAbove(candidate, newest) >= 0 ? "match" : "reach";
-}
-
-export function ratioOf(candidate: Candidate, target: Lined): Placing["ratio"] {
-  const { rank } = candidate;
-  if (rank === null || target.refRank === null) return null;
-  const ratio = rank / target.refRank;
-  return comparesScores(candidate, target, rank, ratio) ? null : ratio;
-}
-
-export function hasRanks(candidate: Candidate, target: Lined): boolean {
+export function hasRanks(candidate: Candidate, target: Target): boolean {
   return candidate.rank !== null && target.refRank !== null;
 }
 
-export function isWithinReach(candidate: Candidate, target: Lined): boolean {
-  if (hasRanks(candidate, target)) return bandOf(candidate, target) !== null;
-  const newest = newestCounted(target.lines);
-  return (
-    newest !== undefined && pointsAbove(candidate, newest) >= -REACH_POINTS
-  );
+export function ratioOf(
+  candidate: Candidate,
+  { refRank, newest }: Target,
+): Placing["ratio"] {
+  if (candidate.rank === null || refRank === null) return null;
+  const ratio = candidate.rank / refRank;
+  return comparesScores(candidate, newest, ratio) ? null : ratio;
 }
 
-export function majorsWithinReach(
+export function bandOf(candidate: Candidate, target: Target): Band | null {
+  const ratio = ratioOf(candidate, target);
+  if (ratio !== null) return bandOfRatio(ratio);
+  if (!target.newest || !hasRanks(candidate, target)) return null;
+  // Scores move by ten points between years, so they alone never make a college safe.
+  return pointsAbove(candidate, target.newest) >= 0 ? "match" : "reach";
+}
+
+export function isWithinReach(
   candidate: Candidate,
-  option: Option,
-): OfferedMajor[] {
-  return option.majors.filter(
-    (major) => isWithinReach(candidate, major) && candidate.isOpen(major),
-  );
+  { refRank, newest }: Target,
+): boolean {
+  if (candidate.rank === null || refRank === null)
+    return (
+      newest !== undefined && pointsAbove(candidate, newest) >= -REACH_POINTS
+    );
+  const ratio = candidate.rank / refRank;
+  return ratio <= REACH_EDGE || comparesScores(candidate, newest, ratio);
+}
+
+export function canEnter(candidate: Candidate, major: OfferedMajor): boolean {
+  return isWithinReach(candidate, major) && candidate.isOpen(major);
 }
 
 export function easiestMajorBand(
   candidate: Candidate,
-  option: Option,
+  { majors }: Option,
 ): Band | null {
-  const easiest = option.majors.findLast(
-    (major) => major.refRank !== null && candidate.isOpen(major),
-  );
-  return easiest ? bandOf(candidate, easiest) : null;
+  for (let index = majors.length - 1; index >= 0; index -= 1) {
+    const major = majors[index];
+    if (major && major.refRank !== null && candidate.isOpen(major))
+      return bandOf(candidate, major);
+  }
+  return null;
 }

@@ -2,8 +2,7 @@ import type { College } from "../college";
 import type { Band } from "./bands";
 import type { Candidate } from "./candidate";
 import type { Option } from "./options";
-import { bandOf, isWithinReach, majorsWithinReach } from "./placing";
-import { matchScoreOf } from "./wishes";
+import { bandOf, isWithinReach } from "./placing";
 
 export type CollegeFilter = (college: College) => boolean;
 
@@ -40,18 +39,12 @@ export function findProspects(
     };
   }
 
+  const { reach, match, safe } = prospects.bands;
   for (const option of options) {
     const band = bandOf(candidate, option);
-    if (band) prospects.bands[band].push(option);
+    if (band === "safe") safe.push(option);
+    else if (band) (band === "match" ? match : reach).push(option);
     else if (option.refRank !== null) prospects.nextAbove = option;
   }
   return prospects;
-}
-
-export function matchOf(candidate: Candidate, option: Option): number {
-  const { wishes } = candidate;
-  const majors = wishes.some((wish) => wish.needsMajors)
-    ? majorsWithinReach(candidate, option)
-    : [];
-  return matchScoreOf(wishes, option.college, majors);
 }

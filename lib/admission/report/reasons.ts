@@ -8,7 +8,7 @@ import type { Option } from "./options";
 import { isRanked } from "./past-lines";
 import { easiestMajorBand } from "./placing";
 import type { ReportItem } from "./report";
-import { restrictionOf, type Restriction } from "./restrictions";
+import type { Restriction } from "./restrictions";
 import { lowestTuition, type Wish } from "./wishes";
 
 export type Reason =
@@ -35,7 +35,12 @@ export type Reason =
   | { kind: "standIn"; major: string }
   | { kind: "closedMajors" | "someMajors"; some: number; total: number }
   | {
-      kind: "noMajorInReach" | "noMajorData" | "branchCampus" | Restriction;
+      kind:
+        | "noMajorInReach"
+        | "noMajorData"
+        | "branchCampus"
+        | "vocationalMajors"
+        | Restriction;
     }
   | { kind: "majorsRiskier"; band: Band }
   | { kind: "regionMet" | "regionUnmet"; province: string }
@@ -196,7 +201,9 @@ function majorReasons(
 ): (Reason | null)[] {
   const total = countNames(option.majors);
   if (total === 0) return [{ kind: "noMajorData" }];
-  const open = countNames(option.majors.filter(candidate.isOpen));
+  const openMajors = option.majors.filter(candidate.isOpen);
+  const open =
+    openMajors.length === option.majors.length ? total : countNames(openMajors);
   const reached = item.majors.length;
   return [
     open < total ? { kind: "closedMajors", some: total - open, total } : null,
@@ -212,13 +219,8 @@ function fieldReason(
   item: Facts,
   values: string[],
 ): Reason {
-  const inField = option.majors.filter(
-    ({ title }) =>
-      candidate.wanted.has(title) &&
-      values.some((value) =>
-        candidate.admissions.titlesIn(value).includes(title),
-      ),
-  );
+  const inField =
+    candidate.admissions.majorsIn(values).get(option.college) ?? [];
   const reached = item.majors.find(
     ({ name, wanted }) =>
       wanted && inField.some(({ title }) => title.name === name),
@@ -244,12 +246,11 @@ function wishReason(
   candidate: Candidate,
   option: Option,
   item: Facts,
-  reachable: OfferedMajor[],
   wish: Wish,
 ): Reason {
   const { college } = option;
   const { key, values } = wish.priority;
-  const isMet = wish.isMet(college, reachable);
+  const isMet = wish.isMet(candidate, option);
   switch (key) {
     case "region":
       return {
@@ -265,7 +266,7 @@ function wishReason(
     case "field":
       return fieldReason(candidate, option, item, values);
     case "cost": {
-      const tuition = lowestTuition(reachable, candidate.wanted);
+      const tuition = lowestTuition(candidate, option);
       if (tuition !== null)
         return { kind: isMet ? "costMet" : "costUnmet", tuition };
       return {
@@ -277,13 +278,10 @@ function wishReason(
 }
 
 /** A family that set no budget should still not be surprised by a fee. */
-function feeReason(
-  candidate: Candidate,
-  reachable: OfferedMajor[],
-): Reason | null {
+function feeReason(candidate: Candidate, option: Option): Reason | null {
   if (candidate.wishes.some((wish) => wish.priority.key === "cost"))
     return null;
-  const tuition = lowestTuition(reachable, candidate.wanted);
+  const tuition = lowestTuition(candidate, option);
   return tuition !== null && tuition >= HIGH_FEE
     ? { kind: "highFee", tuition }
     : null;
@@ -294,10 +292,8 @@ export function reasonsFor(
   candidate: Candidate,
   option: Option,
   item: Facts,
-  reachable: OfferedMajor[],
 ): Reason[] {
-  const { college, standIn } = option;
-  const restriction = restrictionOf(college);
+  const { college, standIn, restriction } = option;
   const reasons: (Reason | null)[] = [
     placingReason(candidate, option, item),
     historyReason(candidate, option, item),
@@ -305,10 +301,14 @@ export function reasonsFor(
     easiestMajorReason(candidate, option, item),
     boundReason(candidate, option, item),
     restriction && { kind: restriction },
+    candidate.admissions.level === "vocational" &&
+    college.level !== "vocational"
+      ? { kind: "vocationalMajors" }
+      : null,
     ...candidate.wishes.map((wish) =>
-      wishReason(candidate, option, item, reachable, wish),
+      wishReason(candidate, option, item, wish),
     ),
-    feeReason(candidate, reachable),
+    feeReason(candidate, option),
     yearsReason(option),
     ...majorReasons(candidate, option, item),
     college.parentId === null ? null : { kind: "branchCampus" },

@@ -82,16 +82,14 @@ export function judgeCollege(
   );
   if (!offer) return refusal("noLine");
 
-  const asked = new Set(fields.flatMap((field) => admissions.titlesIn(field)));
+  const asked = admissions.majorsIn(fields).get(offer.college) ?? [];
   const majors = sortBy(
-    offer.majors
-      .filter((major) => asked.has(major.title))
-      .map((major): MajorVerdict => ({
-        ...toReportMajor(candidate, major),
-        outcome: candidate.isOpen(major)
-          ? outcomeOf(candidate, major)
-          : "subjectsClosed",
-      })),
+    asked.map((major): MajorVerdict => ({
+      ...toReportMajor(candidate, major, true),
+      outcome: candidate.isOpen(major)
+        ? outcomeOf(candidate, major)
+        : "subjectsClosed",
+    })),
     (major) => BEST_FIRST.indexOf(major.outcome),
     (major) => major.ratio,
   );

@@ -1,35 +1,46 @@
-import minBy from "lodash/minBy";
-
-import type { College } from "../college";
-import type { MajorTitle } from "../fields";
 import { provincesOfRegion, type Priority } from "../priorities";
 import type { Admissions, OfferedMajor } from "./admissions";
+import type { Candidate } from "./candidate";
+import type { Option } from "./options";
+import { canEnter } from "./placing";
 
-/** A priority, ready to be put to a college and the majors there that are open and within reach. */
+/** A priority, ready to be put to a college. */
 export interface Wish {
   priority: Priority;
-  needsMajors: boolean;
-  isMet(college: College, majors: readonly OfferedMajor[]): boolean;
+  isMet(candidate: Candidate, option: Option): boolean;
 }
 
-/** The fee that counts is that of a wanted major, where there is one: a cheap major that nobody asked for is no saving. */
-export function lowestTuition(
-  majors: readonly OfferedMajor[],
-  wanted: ReadonlySet<MajorTitle>,
+function cheapest(
+  candidate: Candidate,
+  majors: readonly OfferedMajor[] = [],
 ): number | null {
-  const cheapest = (among: readonly OfferedMajor[]) =>
-    minBy(among, (major) => major.tuition)?.tuition;
+  let lowest: number | null = null;
+  for (const major of majors) {
+    const { tuition } = major;
+    if (
+      tuition !== null &&
+      (lowest === null || tuition < lowest) &&
+      canEnter(candidate, major)
+    )
+      lowest = tuition;
+  }
+  return lowest;
+}
+
+/** The fee that counts is that of a wanted major, where one is within reach: a cheap major that nobody asked for is no saving. */
+export function lowestTuition(
+  candidate: Candidate,
+  { college, majors }: Option,
+): number | null {
   return (
-    cheapest(majors.filter((major) => wanted.has(major.title))) ??
-    cheapest(majors) ??
-    null
+    cheapest(candidate, candidate.wanted.get(college)) ??
+    cheapest(candidate, majors)
   );
 }
 
 function testOf(
   { key, values }: Priority,
   admissions: Admissions,
-  wanted: ReadonlySet<MajorTitle>,
 ): Wish["isMet"] {
   switch (key) {
     case "region": {
@@ -38,53 +49,42 @@ function testOf(
           provincesOfRegion(value, admissions.scale.province.code),
         ),
       );
-      return (college) => codes.has(college.provinceCode);
+      return (_, { college }) => codes.has(college.provinceCode);
     }
     case "tag":
-      return (college) => college.tags.some((tag) => values.includes(tag));
+      return (_, { college }) =>
+        college.tags.some((tag) => values.includes(tag));
     case "type":
-      return (college) => values.includes(college.type);
+      return (_, { college }) => values.includes(college.type);
     case "field": {
-      const titles = new Set(
-        values.flatMap((value) => admissions.titlesIn(value)),
-      );
-      return (_, majors) => majors.some((major) => titles.has(major.title));
+      const byCollege = admissions.majorsIn(values);
+      return (candidate, { college }) =>
+        byCollege.get(college)?.some((major) => canEnter(candidate, major)) ??
+        false;
     }
     case "cost": {
       const ceiling = Math.max(...values.map(Number));
-      return (college, majors) => {
-        const tuition = lowestTuition(majors, wanted);
+      return (candidate, option) => {
+        const tuition = lowestTuition(candidate, option);
         return tuition === null
-          ? college.ownership === "public"
+          ? option.college.ownership === "public"
           : tuition <= ceiling;
       };
     }
   }
 }
 
-export function toWish(
-  priority: Priority,
-  admissions: Admissions,
-  wanted: ReadonlySet<MajorTitle>,
-): Wish {
-  return {
-    priority,
-    needsMajors: priority.key === "field" || priority.key === "cost",
-    isMet: testOf(priority, admissions, wanted),
-  };
+export function toWish(priority: Priority, admissions: Admissions): Wish {
+  return { priority, isMet: testOf(priority, admissions) };
 }
 
-/** The weighted share of the wishes that are met. */
-export function matchScoreOf(
-  wishes: readonly Wish[],
-  college: College,
-  majors: readonly OfferedMajor[],
-): number {
+/** The weighted share of the candidate's wishes that a college meets. */
+export function matchScoreOf(candidate: Candidate, option: Option): number {
   let met = 0;
   let total = 0;
-  for (const wish of wishes) {
+  for (const wish of candidate.wishes) {
     total += wish.priority.weight;
-    if (wish.isMet(college, majors)) met += wish.priority.weight;
+    if (wish.isMet(candidate, option)) met += wish.priority.weight;
   }
   return total === 0 ? 0 : met / total;
 }
