@@ -61,6 +61,7 @@ entries:
       - 稳的能写在冲的前面吗
       - 志愿是从第一个开始依次录吗
       - 第一志愿填哪个
+      - 96个志愿怎么排
     keywords: [志愿顺序, 志愿排序]
     article: reach-match-safe
     answer: |

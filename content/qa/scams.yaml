@@ -31,6 +31,7 @@ entries:
       - AI填志愿可信吗
       - 花几千块找人报志愿值得吗
       - 要不要找专家帮忙填
+      - 网红老师直播里的话能信吗
     keywords: [志愿机构, 规划师, 志愿卡]
     article: adviser-scams
     answer: |
