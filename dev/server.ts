@@ -17,6 +17,7 @@ const DEV_SETTINGS = {
   CORS_ORIGINS: "*",
   BLOCKED_WORDS: "代考,内部指标",
   LOG_LEVEL: "warn",
+  PRELOAD_PROVINCES: "false",
 };
 
 /** The real server on DATABASE_URL, with stand-ins for outside services. Rejects if PostgreSQL does not answer. */

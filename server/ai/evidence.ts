@@ -1,4 +1,4 @@
-import type { Answer } from "@/lib/assistant/answer";
+import type { Answer, Standing } from "@/lib/assistant/answer";
 import type { Candidate, Question } from "@/lib/assistant/question";
 
 import { factsOfCard } from "./facts";
@@ -54,6 +54,7 @@ export function createEvidence(
   today: Date,
 ) {
   const facts: Fact[] = [];
+  const standings = new Map<string, Standing>();
   const heldMajors = new Set<string>();
   const vocabulary = { lexicon, heldMajors, thisYear: today.getFullYear() };
   if (candidate.score !== undefined)
@@ -88,9 +89,16 @@ export function createEvidence(
     }
   }
 
+  const unread: Parameters<typeof addOwnText>[] = [];
+
   return {
-    facts,
+    /** Our own text is read only now, so that the model call does not wait for it. */
+    get facts() {
+      for (const own of unread.splice(0)) addOwnText(...own);
+      return facts;
+    },
     vocabulary,
+    standings,
     addFacts,
 
     /** A figure that the user typed describes the candidate and nobody else. */
@@ -114,15 +122,17 @@ export function createEvidence(
       opening = NO_SCOPE,
     ) {
       addFacts(cards.flatMap((card) => factsOfCard(card, candidate, planYear)));
-      addOwnText(text, opening);
-      for (const { college, note } of cards.flatMap((card) =>
+      unread.push([text, opening]);
+      for (const { college, major, standing, note } of cards.flatMap((card) =>
         card.kind === "colleges" ? card.rows : [],
-      ))
+      )) {
+        if (standing && !major) standings.set(college.id, standing);
         if (note)
-          addOwnText(
+          unread.push([
             note,
             scopeOf({ colleges: [college], fields: [], years: [] }),
-          );
+          ]);
+      }
     },
   };
 }

@@ -129,6 +129,8 @@ export async function briefOnReport(
     today,
   );
   evidence.addFacts(factsOfReport(report));
+  for (const { college, band } of report.items)
+    if (band) evidence.standings.set(college.id, band);
   return {
     system: insightPrompt(today, describeReport(report)),
     messages: [{ role: "user", content: INSIGHT_REQUEST }],

@@ -24,7 +24,7 @@ import { converse } from "./converse";
 import { gradeWithModel } from "./essay";
 import { briefOnReport } from "./insight";
 import { ModelFailure } from "./model";
-import { openReference } from "./reference";
+import { openReference, preloadProvinces } from "./reference";
 
 /** Calls that are given back cost no budget, so they need a limit of their own. */
 const BURST: Limit = { name: "ai-burst", max: 30, windowSeconds: MINUTE };
@@ -96,6 +96,8 @@ export const aiRoutes: Routes = async (app, context) => {
   const { settings, counters } = context;
   const reference = await openReference(settings.REFERENCE_DB);
   app.addHook("onClose", async () => reference.db.close());
+  if (settings.PRELOAD_PROVINCES)
+    app.addHook("onReady", () => preloadProvinces(reference));
   const spend = createBudget(context);
 
   async function admit(

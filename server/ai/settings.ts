@@ -5,6 +5,7 @@ const count = z.coerce.number().int().positive();
 /** What the AI routes need, whichever model answers. */
 export const aiSettings = z.object({
   REFERENCE_DB: z.string().default("assets/data/reference.db"),
+  PRELOAD_PROVINCES: z.stringbool().default(true),
   AI_TOOLS: z.stringbool().default(true),
   AI_MAX_OUTPUT_TOKENS: count.default(1500),
   // Under the app's 20 s, so that the app is told of a stall.

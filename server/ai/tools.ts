@@ -1,4 +1,4 @@
-import { tool, type ToolSet } from "ai";
+import { tool, type ToolSet, zodSchema } from "ai";
 import { z } from "zod";
 
 import type { Step } from "@/lib/ai/answer";
@@ -31,16 +31,45 @@ const wordsOf = ({
   year !== undefined && `${year}年`,
 ];
 
+/** Made once, because turning them into JSON Schema takes milliseconds. */
+const INPUTS = {
+  rank: zodSchema(
+    z.object({
+      ...where,
+      score: optional(z.coerce.number().int().min(0).max(900)),
+      rank: optional(z.coerce.number().int().min(1).max(2_000_000)),
+    }),
+  ),
+  lines: zodSchema(
+    z.object({
+      ...where,
+      colleges: z.array(name).max(4).default([]),
+    }),
+  ),
+  majors: zodSchema(
+    z.object({
+      ...where,
+      college: optional(name),
+      major: optional(name),
+    }),
+  ),
+  recommend: zodSchema(
+    z.object({
+      wishes: optional(z.string().max(200)).describe(
+        "偏好，如：不出省，只要公办，想学计算机",
+      ),
+    }),
+  ),
+  compare: zodSchema(z.object({ colleges: z.array(name).min(2).max(4) })),
+  knowledge: zodSchema(z.object({ question: z.string().max(200) })),
+};
+
 /** Each tool is a question to the assistant, so the model sees nothing that the app could not show. */
 export function createTools(lookUp: LookUp) {
   return {
     rank: tool({
       description: "查一分一段表：分数对应的位次，或位次对应的分数。",
-      inputSchema: z.object({
-        ...where,
-        score: optional(z.coerce.number().int().min(0).max(900)),
-        rank: optional(z.coerce.number().int().min(1).max(2_000_000)),
-      }),
+      inputSchema: INPUTS.rank,
       execute: (input) =>
         lookUp(
           [
@@ -56,10 +85,7 @@ export function createTools(lookUp: LookUp) {
     lines: tool({
       description:
         "查院校往年的最低分和位次，以及对这位考生是冲、稳还是保。不填院校则查本省批次线。",
-      inputSchema: z.object({
-        ...where,
-        colleges: z.array(name).max(4).default([]),
-      }),
+      inputSchema: INPUTS.lines,
       execute: (input) =>
         lookUp([...wordsOf(input), ...input.colleges], ({ candidate }) => {
           if (input.colleges.length === 0) return { intent: "controlLine" };
@@ -75,11 +101,7 @@ export function createTools(lookUp: LookUp) {
     majors: tool({
       description:
         "给出院校时，查它各专业（或某个专业）的最低分、位次和学费；只给专业时，查它学什么、做什么。",
-      inputSchema: z.object({
-        ...where,
-        college: optional(name),
-        major: optional(name),
-      }),
+      inputSchema: INPUTS.majors,
       execute: (input) =>
         lookUp(
           [
@@ -99,25 +121,21 @@ export function createTools(lookUp: LookUp) {
 
     recommend: tool({
       description: "按考生的分数和位次推荐冲、稳、保院校。",
-      inputSchema: z.object({
-        wishes: optional(z.string().max(200)).describe(
-          "偏好，如：不出省，只要公办，想学计算机",
-        ),
-      }),
+      inputSchema: INPUTS.recommend,
       execute: ({ wishes }) =>
         lookUp(["推荐学校", wishes], () => ({ intent: "recommend" })),
     }),
 
     compare: tool({
       description: "对比 2 到 4 所院校的层次、城市和分数线。",
-      inputSchema: z.object({ colleges: z.array(name).min(2).max(4) }),
+      inputSchema: INPUTS.compare,
       execute: ({ colleges }) =>
         lookUp(colleges, () => ({ intent: "compare" })),
     }),
 
     knowledge: tool({
       description: "查高考政策、录取规则和填报方法的知识库。",
-      inputSchema: z.object({ question: z.string().max(200) }),
+      inputSchema: INPUTS.knowledge,
       execute: ({ question }) =>
         lookUp([question], () => ({ intent: "policy" })),
     }),

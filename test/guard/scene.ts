@@ -9,6 +9,12 @@ export const LINES = {
   河南大学: [[2024, 582, 37744], [2023, 567, 50409]],
 }; // prettier-ignore
 
+const STANDINGS = {
+  郑州大学: { standing: "match", odds: 0.7 },
+  武汉大学: { standing: "tooHigh" },
+  河南大学: { standing: "safe" },
+};
+
 const MAJORS = [
   ["临床医学", 6300, [[2024, 629, 9133], [2023, 628, 8437]]],
   ["计算机科学与技术", 5700, [[2024, 610, 17519]]],
@@ -16,7 +22,6 @@ const MAJORS = [
 ]; // prettier-ignore
 
 const QUESTION = "河南理科600分，听说郑大500分就够，是吗？数学130，预算1万";
-const OWN_TEXT = "郑州大学属于稳，往年约 7 成。";
 const KNOWLEDGE =
   "上海高考满分 660 分，多数省份满分 750 分。政策加分不超过 20 分。民办本科的学费一般每年 2 万到 3 万元。";
 
@@ -66,6 +71,7 @@ function cardsOf(lexicon) {
       rows: Object.entries(LINES).map(([name, lines]) => ({
         college: college(name),
         lines: toLines(lines),
+        ...STANDINGS[name],
       })),
     },
     {
@@ -89,9 +95,13 @@ export function createScene(lexicon) {
     new Date("2027-01-08"),
   );
   evidence.addTyped(QUESTION);
-  evidence.addAnswer({ text: OWN_TEXT, cards: cardsOf(lexicon) });
+  evidence.addAnswer({ text: "", cards: cardsOf(lexicon) });
   evidence.addAnswer({ text: KNOWLEDGE, cards: [] });
 
+  return ruleOn(evidence);
+}
+
+export function ruleOn(evidence) {
   return function rule(text, chunkSize = text.length) {
     const guard = createGuard(evidence, NO_SCOPE);
     const chunks = text.match(new RegExp(`.{1,${chunkSize}}`, "gs"));

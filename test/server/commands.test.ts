@@ -57,6 +57,7 @@ describe("npm run server", () => {
       SMS_GATEWAY_TOKEN: server.smsGateway.token,
       AI_BASE_URL: `${server.url}/never-called`,
       AI_MODEL: "never-called",
+      PRELOAD_PROVINCES: "false",
       ...env,
     });
     const url = await vi.waitFor(

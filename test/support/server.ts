@@ -37,6 +37,7 @@ export async function startTestServer({
     PAPERS_DIR: papersFolder,
     PORT: "0",
     LOG_LEVEL: "silent",
+    PRELOAD_PROVINCES: "false",
     SERVER_SECRET: "a-secret-for-tests-and-nothing-else",
     // Lets a test play several callers, with X-Forwarded-For.
     TRUSTED_PROXIES: "127.0.0.1",

@@ -38,6 +38,7 @@ const FALLS_SHORT = /^(?:是|还|可能|恐怕|肯定|远远)*(?:不太?够|差|
 const IS_COMPARED = /(?:高于|低于|不止)$/;
 /** 你比2024年的601分低. */
 const A_YEARS_LINE = /[比于离]20\d\d年的$/;
+const QUOTES_RUMOUR = /^.{0,8}[”"]这?[的种个](?:说法|传言)/;
 const DENIES = /(?:不是|并非|别被|别信|不要[相轻]?信|所谓的?)["“]?$/;
 /** A figure that opens its clause and acts, as in 500分报郑大…, is somebody's score. */
 const OPENS_CLAUSE =
@@ -119,7 +120,7 @@ function ownersOf({
   near,
   isCollegeInSentence,
 }: Claim): readonly Owner[] {
-  if (DENIES.test(lead)) return ["candidate"];
+  if (DENIES.test(lead) || QUOTES_RUMOUR.test(rest)) return ["candidate"];
   const isLine =
     figure.kind === "share" ||
     DEMANDS.test(lead) ||
@@ -220,6 +221,8 @@ export function readClaims(
   const tokens = readTokens(sentence, vocabulary);
   const clauses = splitClauses(tokens, sentence.length);
   const claims: Claim[] = [];
+  /** The clauses that point at a college, each with its scope. */
+  const remarks: [clause: string, scope: Scope][] = [];
   let scope = carried;
   let outsideAside: Scope | undefined;
   let subject: Partial<Scope> | undefined;
@@ -299,11 +302,17 @@ export function readClaims(
       if (scope.isYearRelative && owners.includes("candidate"))
         scope = { ...scope, years: [], isYearRelative: false };
     }
+    if (near.some(isCollege))
+      remarks.push([
+        sentence.slice(clause.start, clause.end),
+        { ...scope, ...subject },
+      ]);
   }
 
   resume();
   return {
     claims: dealOut(claims),
+    remarks,
     scope,
     leansOnContext: tokens.find(isCollege)?.type === "pronoun",
   };

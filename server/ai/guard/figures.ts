@@ -96,9 +96,10 @@ function isIdiom(
     return (
       /^[一十]$/.test(numeral) && !/[高低差多少涨降超][出了]?$/.test(before)
     );
+  // 放在第一位 is a place on the form.
   return (
     !/[第前]$/.test(before) ||
-    !/名|位次/.test(before + unit) ||
+    /[放填][在到].$/.test(before) ||
     /^的?志愿/.test(after)
   );
 }

@@ -1,3 +1,5 @@
+import type { Standing } from "@/lib/assistant/answer";
+
 import { type Claim, readClaims } from "./claims";
 import type { Fact } from "./fact";
 import { isRuleOfThumb, isTrueGap } from "./gaps";
@@ -9,10 +11,13 @@ import { isMisplaced } from "./relations";
 import { carryOver, type Scope } from "./scope";
 import { createSentenceSplitter } from "./sentences";
 import { isSupported } from "./support";
+import { overrates } from "./verdicts";
 
 /** What the guard checks against. It may grow while the model writes, as tools are called. */
 export interface Evidence {
   readonly facts: readonly Fact[];
+  /** Where the candidate stands, by college id. */
+  readonly standings: ReadonlyMap<string, Standing>;
   readonly vocabulary: Vocabulary;
 }
 
@@ -42,6 +47,9 @@ export function createGuard(evidence: Evidence, opening: Scope) {
     const isSound =
       !promisesAdmission(plain) &&
       !ENGLISH_NUMERAL.test(plain) &&
+      !read.remarks.some((remark) =>
+        overrates(...remark, evidence.standings),
+      ) &&
       // After a withheld sentence about another college, 它 would point at the wrong one.
       !(isCollegeHidden && read.leansOnContext) &&
       read.claims.every((claim) => holds(claim, read.scope, evidence.facts));

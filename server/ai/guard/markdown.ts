@@ -10,7 +10,7 @@ export function disarm(markdown: string): string {
     .replace(/!\[[^\]]*\]\([^)]*\)|<\/?[a-z][^<>]*>|\\/gi, "")
     .replace(/\[([^\]]*)\]\([^)]*\)/g, "$1")
     .replace(ADDRESS, "")
-    .replace(/[[\]<]|&(?=#?\w+;)/g, (sign) =>
+    .replace(/[[\]<]|&(?=#|\w+;)/g, (sign) =>
       String.fromCharCode(sign.charCodeAt(0) + 0xfee0),
     );
 }

@@ -1,4 +1,4 @@
-import { DATA_YEARS } from "@/lib/admission/years";
+import { DATA_YEARS, LATEST_YEAR } from "@/lib/admission/years";
 
 import type { Claim } from "./claims";
 import type { Fact } from "./fact";
@@ -124,7 +124,8 @@ function holdsForColleges(claim: Claim, facts: readonly Fact[]): boolean {
     return holds(scope.isGroup ? "any" : scope.colleges.flat());
   // One figure for several colleges or years must be true of each.
   const listed =
-    scope.years === "any" && /都|均[是为在]|一直|连续/.test(claim.lead)
+    scope.years === "any" &&
+    /都|均[是为在]|一直|连续|常年|(?:稳定|保持|维持)在/.test(claim.lead)
       ? DATA_YEARS
       : scope.years;
   const years =
@@ -149,8 +150,8 @@ function holdsForCandidate(claim: Claim, facts: readonly Fact[]): boolean {
       isOfPlace(claim, fact) &&
       (fact.year === undefined ||
         scope.years === "any" ||
-        !namesYear(claim) ||
-        scope.years.includes(fact.year)) &&
+        scope.years.includes(fact.year) ||
+        (fact.year === LATEST_YEAR && !namesYear(claim))) &&
       isStatedBy(claim, fact) &&
       isPartner(claim, fact),
   );
