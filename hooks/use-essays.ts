@@ -7,6 +7,7 @@ import {
   readEssay,
   saveEssay,
 } from "@/db/user/essays";
+import { useAiConsent } from "@/store/ai-consent";
 
 import { useLocalMutation, useLocalQuery } from "./use-database";
 import { useProPass } from "./use-pro-pass";
@@ -20,7 +21,7 @@ export const useEssay = (id: number) =>
   useLocalQuery([...ESSAYS, id], (db) => readEssay(db, id));
 export const useDeleteEssay = () => useLocalMutation(ESSAYS, deleteEssay);
 
-/** Grades an essay and stores the result, even if the user leaves the screen meanwhile. */
+/** Grades an essay and stores the result, even if the user leaves the screen meanwhile. Withdrawing consent ends the call. */
 export function useGradeEssay() {
   const { remote } = useServices();
   const { passIfAny } = useProPass();
@@ -28,9 +29,16 @@ export function useGradeEssay() {
   const { mutate, error } = useMutation({
     mutationKey: GRADING,
     async mutationFn(request: EssayRequest) {
-      const grade = await remote.ai.gradeEssay(request, {
-        pass: await passIfAny(),
+      const controller = new AbortController();
+      const unsubscribe = useAiConsent.subscribe(({ granted }) => {
+        if (!granted) controller.abort();
       });
+      const grade = await remote.ai
+        .gradeEssay(request, {
+          pass: await passIfAny(),
+          signal: controller.signal,
+        })
+        .finally(unsubscribe);
       return save.mutateAsync({
         ...request,
         ...grade,

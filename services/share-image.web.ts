@@ -8,3 +8,6 @@ export async function shareImage(view: View, title: string): Promise<void> {
   link.download = `${title}.png`;
   link.click();
 }
+
+/** The saved pictures are the user's own downloads: the app holds no copy. */
+export function clearSharedImages(): void {}

@@ -22,10 +22,22 @@ export interface LiveAnswer extends AiAnswer {
 /** Answers on their way, by the chat turn or report that they are for. They outlive the screen that asked. */
 export const useLiveAnswers = create<Record<string, LiveAnswer>>(() => ({}));
 
-// Withdrawing consent, or deleting all data, ends the calls in flight.
+/** Ends the calls in flight, and resolves once each has handed over what had arrived. */
+export function stopLiveAnswers(): Promise<void> {
+  const running = Object.values(useLiveAnswers.getState());
+  if (running.length === 0) return Promise.resolve();
+  return new Promise((resolve) => {
+    const unsubscribe = useLiveAnswers.subscribe((answers) => {
+      if (Object.keys(answers).length > 0) return;
+      unsubscribe();
+      resolve();
+    });
+    for (const live of running) live.stop();
+  });
+}
+
 useAiConsent.subscribe(({ granted }) => {
-  if (!granted)
-    Object.values(useLiveAnswers.getState()).forEach((live) => live.stop());
+  if (!granted) void stopLiveAnswers();
 });
 
 const OUTCOMES: Partial<Record<RemoteErrorCode, AiReply["outcome"]>> = {
@@ -62,7 +74,16 @@ export async function followAnswer(
   }
 
   show("thinking");
-  await call({ signal: controller.signal, onEvent }).catch((error: unknown) => {
+  // Stop works at once, even while the call still waits for its pass.
+  const stopped = new Promise((_resolve, reject) =>
+    controller.signal.addEventListener("abort", () =>
+      reject(new RemoteError("cancelled")),
+    ),
+  );
+  await Promise.race([
+    call({ signal: controller.signal, onEvent }),
+    stopped,
+  ]).catch((error: unknown) => {
     reply = {
       ...reply,
       outcome:

@@ -1,3 +1,1 @@
-export default function Tab() {
-  return null;
-}
+export { MeScreen as default } from "@/components/me/me-screen";

@@ -1,13 +1,12 @@
 import { useMutation } from "@tanstack/react-query";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Page } from "@/components/layout/page";
+import { LegalLinks } from "@/components/legal/legal-links";
 import { Card } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon";
-import { TextLink } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { useIsSignedIn } from "@/hooks/use-member";
 import { useServices } from "@/hooks/use-services";
@@ -43,19 +42,10 @@ function SignInPage() {
         <CodeForm purpose="signIn" send={send} confirm={confirm} />
       </Card>
       <View className="px-4">
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" className="text-center">
           {t("circle.signIn.note")}
         </Text>
-        <View className="flex-row flex-wrap gap-x-4">
-          <TextLink
-            label={t("circle.signIn.terms")}
-            onPress={() => router.push("/legal/terms")}
-          />
-          <TextLink
-            label={t("circle.signIn.privacy")}
-            onPress={() => router.push("/legal/privacy")}
-          />
-        </View>
+        <LegalLinks />
       </View>
     </Page>
   );

@@ -85,10 +85,10 @@ export async function prepareDatabase(
     }
     if ((await readDataVersion(db)) !== folder.bundledVersion)
       await update(db, folder, onProgress);
+    // Deleted rows are overwritten, so that what the user or a migration removes cannot be read from the file.
+    await db.exec("PRAGMA secure_delete = ON");
     await migrateUserTables(db);
     installing.set(false);
-    // Deleted rows are overwritten, so that what the user removes cannot be read from the file.
-    await db.exec("PRAGMA secure_delete = ON");
     return db;
   } catch (error) {
     await db?.close();
