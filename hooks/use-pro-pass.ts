@@ -7,6 +7,7 @@ import { useServices } from "./use-services";
 
 /** A pass is renewed this long before it expires. */
 const MARGIN_SECONDS = 60;
+const PATIENCE_MS = 3000;
 
 /** Trades the store's receipt for the pass that AI calls carry. It is kept in memory only. */
 export function useProPass() {
@@ -28,7 +29,13 @@ export function useProPass() {
 
   return {
     requirePass,
-    /** For calls that free users may make too, which go on without a pass. */
-    passIfAny: () => requirePass().catch(() => undefined),
+    /** For calls that free users may make too, which go on without a pass if the store is slow or refuses. */
+    passIfAny: () =>
+      Promise.race([
+        requirePass().catch(() => undefined),
+        new Promise<undefined>((resolve) =>
+          setTimeout(() => resolve(undefined), PATIENCE_MS),
+        ),
+      ]),
   };
 }

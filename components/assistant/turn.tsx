@@ -72,10 +72,11 @@ export function TurnView({ turn, onSend, onAskAi }: TurnViewProps) {
         )}
       </Card>
 
-      <AiTurn turn={turn} isNewest={onSend !== undefined} onAsk={onAskAi} />
-      {answer.cards.map((card, index) => (
-        <AnswerCard key={index} card={card} />
-      ))}
+      <AiTurn turn={turn} isNewest={onSend !== undefined} onAsk={onAskAi}>
+        {answer.cards.map((card, index) => (
+          <AnswerCard key={index} card={card} />
+        ))}
+      </AiTurn>
       {onSend && answer.followUps.length > 0 && (
         <FollowUps questions={answer.followUps} onSend={onSend} />
       )}
