@@ -117,6 +117,9 @@ describeRealData("reports on the real lines", (db) => {
       mode: "banded",
       otherLevel: "undergraduate",
     });
+    expect(
+      under.items.filter((item) => item.college.level !== "vocational"),
+    ).toEqual([]);
     expect(kinds(under.notices)).toContain("supplementaryRound");
 
     const above = await advise("安徽", "physics", 463, { aboveLine: true });

@@ -54,14 +54,17 @@ export interface Standing {
 
 type Result = Pick<Profile, "score" | "slipRank" | "aboveLine">;
 
-/** A dropped digit is a factor of ten. Near the top a few points do as much, so both must be far. */
-const SLIP_DOUBT = { factor: 4, withPoints: 15, pointsAlone: 70 };
+/**
+ * A dropped digit is a factor of ten. Near the top a few points do as much, and near the bottom a
+ * small factor is many points, so a slip rank is queried only when it is far by both measures.
+ */
+const SLIP_DOUBTS = [
+  { factor: 4, points: 15 },
+  { factor: 2, points: 70 },
+];
 
-/** How far the undergraduate line can move in a year. It moves further when the tracks change. */
-const LINE_DRIFT = {
-  sameTracks: { points: 30, rankShare: 0.12 },
-  newTracks: { points: 45, rankShare: 0.25 },
-};
+/** How far the undergraduate line has moved in a year. */
+const LINE_DRIFT = { points: 45, rankShare: 0.2 };
 
 function isSlipDoubtful(
   estimate: RankLookup,
@@ -73,12 +76,9 @@ function isSlipDoubtful(
     estimate.kind === "ranked"
       ? estimate.band
       : [estimate.lowestRank, Infinity];
-  const isFar =
-    slipRank < best / SLIP_DOUBT.factor || slipRank > worst * SLIP_DOUBT.factor;
-  const isInBand = slipRank >= best && slipRank <= worst;
-  return (
-    !isInBand &&
-    pointsApart > (isFar ? SLIP_DOUBT.withPoints : SLIP_DOUBT.pointsAlone)
+  const factorApart = Math.max(best / slipRank, slipRank / worst);
+  return SLIP_DOUBTS.some(
+    ({ factor, points }) => factorApart > factor && pointsApart > points,
   );
 }
 
@@ -89,20 +89,16 @@ function standAgainstLine(
   const line = entryLine(scale.controlLines, "undergraduate");
   if (!line) return null;
 
-  const drift =
-    LINE_DRIFT[
-      scale.province.reformYear > scale.year ? "newTracks" : "sameTracks"
-    ];
   const byScore = {
     above: score >= line.score,
-    near: Math.abs(score - line.score) <= drift.points,
+    near: Math.abs(score - line.score) <= LINE_DRIFT.points,
   };
   const { above, near } =
     slipRank === undefined || line.rank === null
       ? byScore
       : {
           above: slipRank <= line.rank,
-          near: Math.abs(slipRank / line.rank - 1) <= drift.rankShare,
+          near: Math.abs(slipRank / line.rank - 1) <= LINE_DRIFT.rankShare,
         };
 
   return {

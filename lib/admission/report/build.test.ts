@@ -54,13 +54,37 @@ describe("bands", () => {
 
   test("a year with other tracks is context only", () => {
     const item = itemOf(
-      anOffer("甲", [24_000, { rank: 9000, track: "science", counted: false }]),
+      anOffer("甲", [
+        24_000,
+        { rank: 15_000, track: "science", counted: false },
+      ]),
     );
     expect(item).toMatchObject({
       refRank: 24_000,
       lines: [{ counted: true }, { counted: false }],
     });
     expect(kinds(item.reasons)).toEqual(["ahead", "oneYearNewTracks"]);
+  });
+
+  test("a line that doubled across a change of tracks is called a swing", () => {
+    const item = itemOf(
+      anOffer("甲", [24_000, { rank: 9000, track: "science", counted: false }]),
+    );
+    expect(item.reasons).toContainEqual({
+      kind: "swings",
+      best: 9000,
+      worst: 24_000,
+    });
+  });
+
+  test("a college line that lies under all of its majors is not left to flatter", () => {
+    const item = itemOf(
+      anOffer("甲", [30_000], { majors: [aMajor("哲学", [18_000])] }),
+    );
+    expect(item.reasons).toContainEqual({
+      kind: "majorsRiskier",
+      band: "reach",
+    });
   });
 
   test("an empty band is explained, not filled", () => {
@@ -261,7 +285,7 @@ describe("control lines", () => {
   const offers = [anOffer("甲", [130_000])];
 
   test("far under the line there is no undergraduate report", () => {
-    const report = reportOn(offers, { score: 400 });
+    const report = reportOn(offers, { score: 380 });
     expect(report).toMatchObject({
       mode: "none",
       items: [],

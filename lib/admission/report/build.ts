@@ -18,6 +18,7 @@ import {
   rankWarnings,
   type Notice,
 } from "./notices";
+import type { Option } from "./options";
 import { pickBand, pickByScore } from "./pick";
 import { findProspects, type CollegeFilter } from "./prospects";
 import type { Report } from "./report";
@@ -64,6 +65,13 @@ function noReport(candidate: Candidate, why: Notice): Report {
   };
 }
 
+/** A university's name in a 专科 report reads as a degree, so its 专科 majors are left for the whole band's list. */
+function ofOwnLevel(options: Option[], level: Level): Option[] {
+  if (level === "undergraduate") return options;
+  const vocational = options.filter(({ college }) => college.level === level);
+  return vocational.length > 0 ? vocational : options;
+}
+
 /** Near the undergraduate line, its report can be read from either side. */
 export function findObstacle(candidate: Candidate): Notice | null {
   const isInDoubt =
@@ -89,8 +97,10 @@ export function buildReport(
   const { bands, byScore } = prospects;
   const isBanded = candidate.rank !== null;
   const picks = isBanded
-    ? BANDS.flatMap((band) => pickBand(candidate, band, bands[band]))
-    : pickByScore(candidate, byScore);
+    ? BANDS.flatMap((band) =>
+        pickBand(candidate, band, ofOwnLevel(bands[band], admissions.level)),
+      )
+    : pickByScore(candidate, ofOwnLevel(byScore, admissions.level));
   if (picks.length === 0)
     return noReport(candidate, {
       kind: "nothingInReach",

@@ -24,6 +24,8 @@ export interface Option {
   history: History | null;
   outlook: Outlook | null;
   restriction: Restriction | null;
+  /** Its rank more than doubled between years, which even a change of tracks does not explain. */
+  isErratic: boolean;
   /** The lowest open major, when it stands in for a line that closed majors set. */
   standIn: OfferedMajor | null;
 }
@@ -59,6 +61,9 @@ function lineSetters(majors: OfferedMajor[]): OfferedMajor[] {
   return usual.length > 0 ? usual : majors;
 }
 
+const differTwofold = (a: number | null, b: number | null) =>
+  a !== null && b !== null && (a > 2 * b || b > 2 * a);
+
 type Forecast = (history: History) => Outlook;
 
 function toOption(
@@ -91,6 +96,7 @@ function toOption(
     history,
     outlook: history && forecast(history),
     restriction: restrictionOf(college),
+    isErratic: lines.some((line) => differTwofold(line.rank, newest.rank)),
     standIn,
   };
 }

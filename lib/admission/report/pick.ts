@@ -38,15 +38,15 @@ interface Contender {
 
 /** What a counsellor would prefer among colleges with like lines and equal matches. */
 function appealOf(
-  { admissions, profile, standing }: Candidate,
-  { college, newest, history, restriction }: Option,
+  { profile, standing }: Candidate,
+  { college, newest, history, restriction, isErratic }: Option,
   hasMajor: boolean,
 ): number {
   const isDoubtful =
     !hasMajor ||
+    isErratic ||
     newest.year !== standing.year ||
-    restriction !== null ||
-    college.level !== admissions.level;
+    restriction !== null;
   return (
     college.tags.length +
     Number(college.ownership === "public") +
@@ -59,6 +59,7 @@ function appealOf(
 /** How many points of appeal the whole range of odds is worth. A safe college is there to hold. */
 const ODDS_WORTH: Record<Band, number> = { reach: 0, match: 12, safe: 150 };
 
+/** Past these odds, being safer still is no merit. */
 const SURE_ENOUGH = 0.99;
 
 function toContender(

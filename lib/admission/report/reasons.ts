@@ -1,5 +1,4 @@
 import type { CollegeType, EliteTag, Ownership } from "../college";
-import { provinceOf } from "../provinces";
 import type { Track } from "../tracks";
 import type { OfferedMajor } from "./admissions";
 import { isRiskier, type Band } from "./bands";
@@ -9,7 +8,7 @@ import { isRanked } from "./past-lines";
 import { easiestMajorBand } from "./placing";
 import type { ReportItem } from "./report";
 import type { Restriction } from "./restrictions";
-import { lowestTuition, type Wish } from "./wishes";
+import { feeReason, wishReason } from "./wish-reasons";
 
 export type Reason =
   | { kind: "ahead" | "behind"; gap: number; refRank: number }
@@ -89,16 +88,13 @@ export function toneOf({ kind }: Reason): Tone {
   return NEUTRAL.includes(kind) ? "neutral" : "caution";
 }
 
-type Facts = Omit<ReportItem, "reasons">;
-
 const THIN_POINTS = 3;
 const WIDE_SWING = 1.3;
-const HIGH_FEE = 15_000;
 
 function placingReason(
   candidate: Candidate,
   { newest }: Option,
-  { rankGap, refRank }: Facts,
+  { rankGap, refRank }: ReportItem,
 ): Reason {
   if (rankGap === null || refRank === null) {
     const points = candidate.score - newest.score;
@@ -121,8 +117,8 @@ function placingReason(
 /** What the mean hides: a year that went the other way, a wide swing, or a margin of only a few points. */
 function historyReason(
   { rank }: Candidate,
-  { newest }: Option,
-  item: Facts,
+  { newest, isErratic }: Option,
+  item: ReportItem,
 ): Reason | null {
   if (rank === null || item.ratio === null) return null;
   const years = item.lines.filter(isRanked);
@@ -133,7 +129,9 @@ function historyReason(
   if (missed && cleared)
     return { kind: "missedYear", year: missed.year, rank: missed.rank };
 
-  const ranks = years.map((line) => line.rank);
+  const ranks = (isErratic ? item.lines : years)
+    .map((line) => line.rank)
+    .filter((held) => held !== null);
   const [best, worst] = [Math.min(...ranks), Math.max(...ranks)];
   if (worst / best > WIDE_SWING) return { kind: "swings", best, worst };
   const isThin =
@@ -146,18 +144,18 @@ function historyReason(
 }
 
 function boundReason(
-  { standing }: Candidate,
+  { topRowSize }: Candidate,
   { newest }: Option,
-  item: Facts,
+  item: ReportItem,
 ): Reason | null {
   if (newest.bound === "ceiling")
     return { kind: "lineHidden", score: newest.score };
   if (item.band === null || newest.rank === null) return null;
   if (newest.bound === "beyond")
     return { kind: "lineBeyondTable", rank: newest.rank };
-  const topRow = standing.source === "topRow" ? standing.rank : null;
+
   return item.ratio === null
-    ? { kind: "lineInTopRow", rank: topRow ?? newest.rank }
+    ? { kind: "lineInTopRow", rank: topRowSize ?? newest.rank }
     : null;
 }
 
@@ -182,7 +180,7 @@ function yearsReason({ lines, history, newest }: Option): Reason | null {
 function easiestMajorReason(
   candidate: Candidate,
   option: Option,
-  item: Facts,
+  item: ReportItem,
 ): Reason | null {
   if (item.band === null || option.majors.length === 0) return null;
   const band = easiestMajorBand(candidate, option);
@@ -197,7 +195,7 @@ const countNames = (majors: readonly OfferedMajor[]) =>
 function majorReasons(
   candidate: Candidate,
   option: Option,
-  item: Facts,
+  item: ReportItem,
 ): (Reason | null)[] {
   const total = countNames(option.majors);
   if (total === 0) return [{ kind: "noMajorData" }];
@@ -213,85 +211,11 @@ function majorReasons(
   ];
 }
 
-function fieldReason(
-  candidate: Candidate,
-  option: Option,
-  item: Facts,
-  values: string[],
-): Reason {
-  const inField =
-    candidate.admissions.majorsIn(values).get(option.college) ?? [];
-  const reached = item.majors.find(
-    ({ name, wanted }) =>
-      wanted && inField.some(({ title }) => title.name === name),
-  );
-  if (reached) {
-    const { name: major, band } = reached;
-    return band && item.band && isRiskier(band, item.band)
-      ? { kind: "fieldRiskier", major, band }
-      : { kind: "fieldMet", major };
-  }
-  const open = inField.filter(candidate.isOpen);
-  const tooHigh = open.findLast((major) =>
-    major.lines.some((line) => line.counted),
-  );
-  if (tooHigh) return { kind: "fieldTooHigh", major: tooHigh.title.name };
-  const [closed] = open.length === 0 ? inField : [];
-  return closed
-    ? { kind: "fieldClosed", major: closed.title.name }
-    : { kind: "fieldAbsent", values };
-}
-
-function wishReason(
-  candidate: Candidate,
-  option: Option,
-  item: Facts,
-  wish: Wish,
-): Reason {
-  const { college } = option;
-  const { key, values } = wish.priority;
-  const isMet = wish.isMet(candidate, option);
-  switch (key) {
-    case "region":
-      return {
-        kind: isMet ? "regionMet" : "regionUnmet",
-        province: provinceOf(college.provinceCode).name,
-      };
-    case "tag": {
-      const tag = college.tags.find((held) => values.includes(held));
-      return tag ? { kind: "tagMet", tag } : { kind: "tagUnmet", values };
-    }
-    case "type":
-      return { kind: isMet ? "typeMet" : "typeUnmet", type: college.type };
-    case "field":
-      return fieldReason(candidate, option, item, values);
-    case "cost": {
-      const tuition = lowestTuition(candidate, option);
-      if (tuition !== null)
-        return { kind: isMet ? "costMet" : "costUnmet", tuition };
-      return {
-        kind: isMet ? "costMetByOwnership" : "costUnmetByOwnership",
-        ownership: college.ownership,
-      };
-    }
-  }
-}
-
-/** A family that set no budget should still not be surprised by a fee. */
-function feeReason(candidate: Candidate, option: Option): Reason | null {
-  if (candidate.wishes.some((wish) => wish.priority.key === "cost"))
-    return null;
-  const tuition = lowestTuition(candidate, option);
-  return tuition !== null && tuition >= HIGH_FEE
-    ? { kind: "highFee", tuition }
-    : null;
-}
-
 /** Most important first: where the candidate stands, what could upset that, the priorities, then the rest. */
 export function reasonsFor(
   candidate: Candidate,
   option: Option,
-  item: Facts,
+  item: ReportItem,
 ): Reason[] {
   const { college, standIn, restriction } = option;
   const reasons: (Reason | null)[] = [
