@@ -2,11 +2,12 @@ import type { Answer, Standing } from "@/lib/assistant/answer";
 import type { Candidate, Question } from "@/lib/assistant/question";
 
 import { factsOfCard } from "./facts";
-import { type Claim, readClaims } from "./guard/claims";
+import type { Claim } from "./guard/claim";
 import type { Fact } from "./guard/fact";
 import { isTrueGap } from "./guard/gaps";
 import { readTokens } from "./guard/mentions";
 import { toPlain } from "./guard/plain";
+import { readClaims } from "./guard/read-claims";
 import { NO_SCOPE, type Scope } from "./guard/scope";
 import { isSupported } from "./guard/support";
 import type { Reference } from "./reference";

@@ -1,4 +1,4 @@
-import type { Claim } from "./claims";
+import type { Claim } from "./claim";
 import type { Fact } from "./fact";
 import { states } from "./figures";
 import type { Mention } from "./mentions";

@@ -1,12 +1,13 @@
 import type { Standing } from "@/lib/assistant/answer";
 
-import { type Claim, readClaims } from "./claims";
+import type { Claim } from "./claim";
 import type { Fact } from "./fact";
 import { isRuleOfThumb, isTrueGap } from "./gaps";
 import { createBoldMender, createTableReader, disarm } from "./markdown";
 import type { Vocabulary } from "./mentions";
 import { toPlain } from "./plain";
 import { promisesAdmission } from "./promises";
+import { readClaims } from "./read-claims";
 import { isMisplaced } from "./relations";
 import { carryOver, type Scope } from "./scope";
 import { createSentenceSplitter } from "./sentences";

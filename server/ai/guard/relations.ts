@@ -1,4 +1,4 @@
-import type { Claim } from "./claims";
+import type { Claim } from "./claim";
 import type { Fact } from "./fact";
 import { leewayOf } from "./figures";
 import type { Scope } from "./scope";

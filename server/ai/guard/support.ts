@@ -1,6 +1,6 @@
 import { DATA_YEARS, LATEST_YEAR } from "@/lib/admission/years";
 
-import type { Claim } from "./claims";
+import type { Claim } from "./claim";
 import type { Fact } from "./fact";
 import { type Figure, leewayOf, states } from "./figures";
 

@@ -1,5 +1,5 @@
+import type { Claim } from "./claim";
 import { type Clause, splitClauses } from "./clauses";
-import type { Owner } from "./fact";
 import type { Figure } from "./figures";
 import {
   type Mention,
@@ -7,59 +7,17 @@ import {
   type Token,
   type Vocabulary,
 } from "./mentions";
+import { isOwner, ownersOf, partnerOf } from "./owners";
 import { narrow, type Scope } from "./scope";
-
-/** One figure, with everything that the text says about whose it is. */
-export interface Claim {
-  figure: Figure;
-  scope: Scope;
-  sentence: string;
-  /** Its clause, up to the figure and after it. */
-  lead: string;
-  rest: string;
-  /** The mentions of its own clause that bear on it. */
-  near: Mention[];
-  /** Whether its sentence has pointed at a college so far. */
-  isCollegeNamed: boolean;
-  isCollegeInSentence: boolean;
-  /** The score whose rank this is said to be, or the other way round. */
-  partner?: Figure;
-}
 
 const LISTS = /^(?:[、和与及跟/~–—-]|以及|至|到|vs)$/;
 /** The candidate in 郑大比你高 is no subject, so the next clause is still about 郑大. */
 const MAKES_OBJECT =
   /(?:[对比于离距给和与跟帮按以出过]|适合|建议|推荐|领先|落后)$/;
-/** 要考500分 and 500分就够 state a line, whoever is addressed. */
-const DEMANDS = /(?:要|需|得|须|至少|起码|要求)[考达排进在有到]*$/;
-const SUFFICES =
-  /^(?:左右|以上)?(?:[就即便][够能可行有]|的(?:分数|投档|录取)?线|的门槛)/;
-const FALLS_SHORT = /^(?:是|还|可能|恐怕|肯定|远远)*(?:不太?够|差|有点悬|很难)/;
-const IS_COMPARED = /(?:高于|低于|不止)$/;
-/** 你比2024年的601分低. */
-const A_YEARS_LINE = /[比于离]20\d\d年的$/;
-const QUOTES_RUMOUR = /^.{0,8}[”"]这?[的种个](?:说法|传言)/;
-const DENIES = /(?:不是|并非|别被|别信|不要[相轻]?信|所谓的?)["“]?$/;
-/** A figure that opens its clause and acts, as in 500分报郑大…, is somebody's score. */
-const OPENS_CLAUSE =
-  /^(?:.*:)?(?:□|[以凭按用在的而但若这约]|考[了到]?|对于?|那么|所以|因此|不过|如果|根据|目前|现在|位次|全省|第|一分一段表)*$/;
-const ACTS =
-  /^(?:左右|的话)?(?:[在报冲想上去选排比距离高低超差还已只虽很可能不有处属]|对应|相当|大[约概致]|约|的(?:成绩|位次|.{0,6}考生|排名|同学|全省|对应)|这个|以上有|及以上)/;
 /** 601分（2024年）, 601分的郑大 and 601分，这是郑大的线 name the owner afterwards. */
 const NAMES_AFTERWARDS =
   /^(?:左右)?(?:\(|的|,?[这那]?(?:正好|刚好|恰好|[就也才正])*(?:是|为|即|等于|出现在|属于|压着?|踩着?))$/;
-const CONVERTS = /对应|相当|等于|等效|换算|折/;
 
-const isOwner = ({ type }: Token) =>
-  [
-    "college",
-    "pronoun",
-    "candidate",
-    "controlLine",
-    "line",
-    "measure",
-    "wholeCollege",
-  ].includes(type);
 const isCollege = ({ type }: Token) => type === "college" || type === "pronoun";
 const isMention = (token: Token): token is Mention => token.type !== "figure";
 
@@ -110,68 +68,6 @@ function namedAfterwards(
     : sentence.length;
   const named = later.filter(({ start }) => start < end);
   return named.every(isMention) ? named : [];
-}
-
-function ownersOf({
-  figure,
-  scope,
-  lead,
-  rest,
-  near,
-  isCollegeInSentence,
-}: Claim): readonly Owner[] {
-  if (DENIES.test(lead) || QUOTES_RUMOUR.test(rest)) return ["candidate"];
-  const isLine =
-    figure.kind === "share" ||
-    DEMANDS.test(lead) ||
-    SUFFICES.test(rest) ||
-    (scope.colleges.length > 0 && A_YEARS_LINE.test(lead));
-  if (isLine && !scope.owners.includes("controlLine")) return ["college"];
-  const fallsShort =
-    FALLS_SHORT.test(rest) && !near.some(({ type }) => type === "line");
-  if (fallsShort || IS_COMPARED.test(lead))
-    return [...scope.owners, "candidate"];
-
-  const start = figure.start - lead.length;
-  const unread = [...lead].map((sign, at) =>
-    near.some(
-      (mention) => mention.start <= start + at && start + at < mention.end,
-    )
-      ? "□"
-      : sign,
-  );
-  const isSubject =
-    !near.some(isOwner) &&
-    OPENS_CLAUSE.test(unread.join("")) &&
-    ACTS.test(rest);
-  const hasNoOtherOwner = scope.owners.length === 0 && !isCollegeInSentence;
-  return isSubject || hasNoOtherOwner
-    ? [...scope.owners, "candidate", "table"]
-    : scope.owners;
-}
-
-/** The earlier figure that this one converts: 600分对应23638名. */
-function partnerOf(
-  { figure, scope, sentence }: Claim,
-  earlier?: Claim,
-): Figure | undefined {
-  if (
-    !earlier ||
-    !scope.owners.includes("candidate") ||
-    !earlier.scope.owners.includes("candidate")
-  )
-    return undefined;
-  if (/[比高低差多少]/.test(earlier.lead.replace("高考", ""))) return undefined;
-  if (earlier.figure.kind === "score" && figure.kind === "rank")
-    return earlier.figure;
-  const isConverted = CONVERTS.test(
-    sentence.slice(earlier.figure.end, figure.start),
-  );
-  return earlier.figure.kind === "rank" &&
-    figure.kind === "score" &&
-    isConverted
-    ? earlier.figure
-    : undefined;
 }
 
 /** Hands the members of 郑大和武大, or of 2023和2024年, to their figures in turn. */
