@@ -8,6 +8,7 @@ import { createDatabaseIfMissing } from "./server/create-database";
 import { printedMail, printedSms } from "./server/printed-messages";
 import { scriptedModel } from "./server/scripted-model";
 import { seedCircle } from "./server/seed-circle";
+import { seedPapers } from "./server/seed-papers";
 import { devStores } from "./server/stores";
 
 const DEV_SETTINGS = {
@@ -34,6 +35,7 @@ export async function startDevServer(): Promise<RunningServer> {
     stores: devStores,
   });
   await seedCircle(server.db);
+  await seedPapers(server.db, settings.PAPERS_DIR);
   console.log(
     `Sign in as ${TEST_LOGIN.email}; codes are printed here. ${SAMPLE_COLLEGE.name} has sample posts.`,
   );
