@@ -1,5 +1,5 @@
 import type { Sql, SqlValue } from "@/db/database";
-import { LEVELS } from "@/lib/admission/college";
+import { LEVELS, type Level } from "@/lib/admission/college";
 import {
   ADMISSION_TYPES,
   type CollegeLine,
@@ -14,7 +14,7 @@ import {
   selectObjects,
   truth,
 } from "./json-rows";
-import { poolKey } from "./schema";
+import { levelKey, poolKey } from "./schema";
 
 function selectLines(
   db: Sql,
@@ -45,6 +45,18 @@ export function collegeLines(
   year: number,
 ): Promise<CollegeLine[]> {
   return selectLines(db, pool, year);
+}
+
+/** Each college's own line, for one year and level. */
+export function mainLines(
+  db: Sql,
+  pool: Pool,
+  year: number,
+  level: Level,
+): Promise<CollegeLine[]> {
+  return selectLines(db, pool, year, "AND line.level = ? AND is_main", [
+    levelKey(level),
+  ]);
 }
 
 /** One college's lines: oldest year first, then 本科 before 专科, then the main line first. */
