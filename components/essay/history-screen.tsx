@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -6,6 +5,7 @@ import { View } from "react-native";
 import { AiLabel } from "@/components/ai/ai-label";
 import { Page } from "@/components/layout/page";
 import { Card } from "@/components/ui/card";
+import { LongList } from "@/components/ui/long-list";
 import { EmptyState, Loaded } from "@/components/ui/states";
 import { Text } from "@/components/ui/text";
 import type { EssaySummary } from "@/db/user/essays";
@@ -49,7 +49,7 @@ export function HistoryScreen() {
     <Page title={t("study.essay.history")} scroll={false}>
       <Loaded query={query}>
         {(essays) => (
-          <FlashList
+          <LongList
             data={essays}
             keyExtractor={({ id }) => String(id)}
             renderItem={({ item }) => <EssayRow essay={item} />}

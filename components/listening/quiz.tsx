@@ -1,10 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { ListeningScript } from "@/api/contract/papers";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { LongList } from "@/components/ui/long-list";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
@@ -103,7 +103,7 @@ export function Quiz({
   }
 
   return (
-    <FlashList
+    <LongList
       // Marking starts the list again from its top, where the score is.
       key={String(isMarked)}
       data={questions}

@@ -1,7 +1,8 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, useState } from "react";
 
 import type { ListeningScript } from "@/api/contract/papers";
+import { LongList } from "@/components/ui/long-list";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { formatClock } from "@/lib/study/listening";
@@ -36,7 +37,7 @@ export function Transcript({ lines, current, onPick }: TranscriptProps) {
   }, [current, isLaidOut]);
 
   return (
-    <FlashList
+    <LongList
       ref={list}
       data={lines}
       extraData={current}

@@ -12,7 +12,7 @@ export function PdfView({ paper, uri }: CachedPaper) {
   const [width, setWidth] = useState("100%");
   return (
     <>
-      <div style={{ flex: 1, display: "flex", overflowX: "auto" }}>
+      <div tabIndex={0} style={{ flex: 1, display: "flex", overflowX: "auto" }}>
         <iframe
           title={paper.title}
           src={`${uri}#toolbar=0&view=FitH`}

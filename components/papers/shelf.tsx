@@ -1,8 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { Paper } from "@/api/contract/papers";
+import { LongList } from "@/components/ui/long-list";
 import {
   EmptyState,
   Loaded,
@@ -41,7 +41,7 @@ export function Shelf({ holds, emptyTitle }: ShelfProps) {
         const items = all.filter(({ paper }) => holds(paper));
         if (items.length === 0) return drawEmpty();
         return (
-          <FlashList
+          <LongList
             data={items}
             keyExtractor={({ paper }) => paper.id}
             renderItem={({ item }) => (

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -6,6 +5,7 @@ import { View } from "react-native";
 import { Page } from "@/components/layout/page";
 import { IconButton } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { LongList } from "@/components/ui/long-list";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { EmptyState, Loaded } from "@/components/ui/states";
 import { Text } from "@/components/ui/text";
@@ -107,7 +107,7 @@ export function VocabularyScreen() {
     >
       <Loaded query={query}>
         {(vocabulary) => (
-          <FlashList
+          <LongList
             data={vocabulary.studied}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <StudiedWord {...item} />}

@@ -1,4 +1,6 @@
-import { addDays } from "./days";
+import moment from "moment";
+
+import { addDays, DAY_FORMAT } from "./days";
 
 /** Time zones span 26 hours, so a traveller's last check-in can be two dates ahead of today. */
 const LIVE_OFFSETS = [2, 1, 0, -1];
@@ -12,7 +14,9 @@ export function streakOf(
     (day) => checkedDays.has(day),
   );
   if (!last) return 0;
+  const day = moment.utc(last);
   let streak = 1;
-  while (checkedDays.has(addDays(last, -streak))) streak += 1;
+  while (checkedDays.has(day.subtract(1, "day").format(DAY_FORMAT)))
+    streak += 1;
   return streak;
 }
