@@ -1,8 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import type { Post } from "@/api/contract/circle";
+import { LongList } from "@/components/ui/long-list";
 import { Loading } from "@/components/ui/states";
 import { useMemberRefresh, type usePostPages } from "@/hooks/use-member";
 
@@ -51,7 +51,7 @@ export function PostList({ pages, renderPost, header, empty }: PostListProps) {
           <CallFailure error={error} onRetry={refresh} />
         </View>
       )}
-      <FlashList
+      <LongList
         data={posts}
         keyExtractor={(post) => post.id}
         renderItem={({ item }) => (

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import sortBy from "lodash/sortBy";
 import { useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Page } from "@/components/layout/page";
 import { Card } from "@/components/ui/card";
 import { Chip, ChipGroup } from "@/components/ui/chip";
+import { LongList } from "@/components/ui/long-list";
 import { EmptyState, Loaded } from "@/components/ui/states";
 import { SearchField } from "@/components/ui/text-field";
 import { useArticleMatches } from "@/hooks/use-knowledge";
@@ -73,7 +73,7 @@ export function ArticlesScreen({
     >
       <Loaded query={matches}>
         {(articles) => (
-          <FlashList
+          <LongList
             // A new list starts from its top.
             key={`${category}:${articles[0]?.id}`}
             data={articles.filter(
