@@ -84,7 +84,7 @@ export async function programmesOfField(
   pool: Pool,
   code: string,
 ): Promise<Programme[]> {
-  const isMajor = code !== categoryCodeOf(code);
+  const isMajor = !/^\d{2,4}$/.test(code);
   const programmes = await selectProgrammes(
     db,
     pool,

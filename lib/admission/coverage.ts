@@ -36,7 +36,7 @@ export type DataGap =
 export const hasThreeSubjectVocationalScores = ({ code }: Province): boolean =>
   ["11", "12", "31"].includes(code);
 
-const FEW_COLLEGES = 100;
+const FEW_COLLEGES = { undergraduate: 200, vocational: 100 };
 
 /** What a family should know is missing from a province's data, worked out from what is held. */
 export function knownGaps(
@@ -60,18 +60,17 @@ export function knownGaps(
     noRankTable: province.rankTable === "none",
     estimatedRanks: province.rankTable === "estimated",
     tracksChanged: comparableYears(province).length < years.size,
-    fewColleges: most("undergraduate", "colleges") < FEW_COLLEGES * 2,
+    fewColleges: most("undergraduate", "colleges") < FEW_COLLEGES.undergraduate,
     linesFromMajors: latest.some(
       (row) => row.level === "undergraduate" && row.figure === "majorLowest",
     ),
     noAverages: rows.every((row) => row.averages === 0),
     noVocationalLines: vocational === 0,
-    fewVocationalLines: vocational > 0 && vocational < FEW_COLLEGES,
+    fewVocationalLines: vocational > 0 && vocational < FEW_COLLEGES.vocational,
     noVocationalRanks:
       province.rankTable !== "none" &&
       most("vocational", "rankedColleges") < vocational / 2,
-    noVocationalMajors:
-      vocational > 0 && most("vocational", "majorLines") === 0,
+    noVocationalMajors: most("vocational", "majorLines") < vocational / 2,
   };
   return (Object.keys(applies) as DataGap[]).filter((gap) => applies[gap]);
 }

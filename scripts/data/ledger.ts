@@ -23,7 +23,9 @@ export class Tally {
     convert: (row: Row) => Kept | never[],
   ): Kept[] {
     this.read += rows.length;
-    return rows.flatMap((row) => convert(row));
+    return rows
+      .map(convert)
+      .filter((result): result is Kept => !Array.isArray(result));
   }
 
   keep<Kept>(rows: Kept[]): Kept[] {

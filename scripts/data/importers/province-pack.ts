@@ -1,3 +1,5 @@
+import takeRightWhile from "lodash/takeRightWhile";
+
 import type { RankRow, RankTable } from "@/lib/admission/rank-table";
 
 import type { Ledger, Tally } from "../ledger";
@@ -46,17 +48,18 @@ function readRankTable(segment: Segment, tally: Tally): RankTable {
       rows.splice(splice).length,
     );
 
-  const isCoarse = (last?: RankRow, above?: RankRow) =>
-    last &&
-    above &&
-    (last.score === 0 ||
-      (last.score % COARSE_STEP === 0 &&
-        above.score - last.score >= COARSE_STEP));
-  while (isCoarse(rows.at(-1), rows.at(-2))) {
-    rows.pop();
-    tally.leaveOut("merges many of the lowest scores");
-  }
-  return tally.keep(rows);
+  // Score 0 stands for all the rest, and some tables end in rows that each hold ten scores.
+  const fine = rows.filter((row) => row.score > 0);
+  const tens = takeRightWhile(
+    fine,
+    (row, at) => fine[at - 1]?.score === row.score + COARSE_STEP,
+  ).length;
+  const table = tens > 1 ? fine.slice(0, -tens - 1) : fine;
+  tally.leaveOut(
+    "merges many of the lowest scores",
+    rows.length - table.length,
+  );
+  return tally.keep(table);
 }
 
 function readProgrammes(
@@ -65,11 +68,15 @@ function readProgrammes(
   years: readonly number[],
   tally: Tally,
 ): RawProgramme[] {
+  const absent = pack.majorCols.length;
   const columns = new Map(pack.majorCols.map((name, at) => [name, at]));
+  const cell = (row: unknown[], name: string) =>
+    text(row[columns.get(name) ?? absent]);
   const nameColumn = pack.schoolCols.indexOf("院校名称");
   // A past year's columns end in how many years before the plan it was.
   const history = years.map((year) => {
-    const at = (name: string) => columns.get(name + (planYear - year)) ?? -1;
+    const at = (name: string) =>
+      columns.get(name + (planYear - year)) ?? absent;
     return {
       year,
       score: at("最低分"),
@@ -80,8 +87,7 @@ function readProgrammes(
   });
 
   return pack.majors.flatMap((row): RawProgramme | never[] => {
-    const cell = (name: string) => text(row[columns.get(name) ?? -1]);
-    const side = sideOf(cell("科类").replace("单列类", ""));
+    const side = sideOf(cell(row, "科类").replace("单列类", ""));
     const lines = tally.sift(history, (past) => {
       const score = positive(row[past.score]);
       const rank = positive(row[past.rank]);
@@ -107,16 +113,18 @@ function readProgrammes(
 
     return {
       side,
-      collegeName: text(pack.schools[cell("院校代码")]?.[nameColumn]),
-      name: cell("专业名称"),
-      note: cell("专业备注"),
-      category: cell("专业类"),
-      level: cell("专业层次").includes("本科") ? "undergraduate" : "vocational",
-      labels: `${cell("批次")} ${cell("科类")} ${cell("计划类别")}`,
+      collegeName: text(pack.schools[cell(row, "院校代码")]?.[nameColumn]),
+      name: cell(row, "专业名称"),
+      note: cell(row, "专业备注"),
+      category: cell(row, "专业类"),
+      level: cell(row, "专业层次").includes("本科")
+        ? "undergraduate"
+        : "vocational",
+      labels: `${cell(row, "批次")} ${cell(row, "科类")} ${cell(row, "计划类别")}`,
       planYear,
-      requirement: cell("选科要求"),
-      tuition: cell("学费"),
-      studyYears: positive(cell("学制")),
+      requirement: cell(row, "选科要求"),
+      tuition: cell(row, "学费"),
+      studyYears: positive(cell(row, "学制")),
       lines,
     };
   });

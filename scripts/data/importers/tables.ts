@@ -1,8 +1,10 @@
+import { once } from "node:events";
 import { readFile } from "node:fs/promises";
+import path from "node:path";
+import { Worker } from "node:worker_threads";
 import { gunzipSync } from "node:zlib";
 
 import { parse } from "csv-parse/sync";
-import { readSheet } from "read-excel-file/node";
 
 export type Row<Column extends string> = Record<Column, string>;
 
@@ -31,11 +33,22 @@ export async function readCsv<Column extends string>(
   return byName(parse(await readFile(file), { bom: true }), columns);
 }
 
+let lastSheet: Promise<unknown> = Promise.resolve();
+
+/** Parsing a workbook is slow and takes much memory, so it is done on another thread, one at a time. */
 export async function readXlsx<Column extends string>(
   file: string,
   columns: readonly Column[],
 ) {
-  return byName(await readSheet(file), columns);
+  const sheet = lastSheet.then(() =>
+    once(
+      new Worker(path.join(__dirname, "sheet-worker.js"), { workerData: file }),
+      "message",
+    ),
+  );
+  lastSheet = sheet.catch(() => undefined);
+  const [json] = await sheet;
+  return byName(JSON.parse(json), columns);
 }
 
 export async function readGzippedJson<Shape>(file: string): Promise<Shape> {

@@ -36,6 +36,7 @@ export interface DraftMajorLine extends DraftLine {
 }
 
 export interface DraftProgramme {
+  side: Side;
   college: KnownCollege;
   name: string;
   note: string | null;

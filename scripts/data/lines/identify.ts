@@ -27,14 +27,17 @@ import {
   typeOfLabel,
   typeOfMajor,
 } from "./admission-type";
-import { createCatalogueLinker, NOT_IN_CATALOGUE } from "./catalogue-links";
+import {
+  ARTS,
+  createCatalogueLinker,
+  NOT_IN_CATALOGUE,
+  NURSING,
+} from "./catalogue-links";
 import { UNRANKED, type DraftCollegeLine, type DraftProgramme } from "./draft";
 import { briefNote, clausesOf, parseTuition } from "./notes";
 
 export const unknownCollege = (level: Level | null) =>
   `the college is not on today's list (${level ?? "no level"})`;
-
-const NURSING_OR_ART = /^(1011|13)/;
 
 function levelOfBatch(batch: string | null): Level | null {
   if (!batch) return null;
@@ -58,17 +61,23 @@ function typeAt(
   return labelled === "ordinary" && isPilotDegree ? "separate" : labelled;
 }
 
+/** Art and nursing, unless they are the college's own trade. At a 985 medical school nursing is still apart. */
+function isSideline({ type, tags }: KnownCollege, code: string): boolean {
+  if (code.startsWith(ARTS)) return type !== "arts";
+  return (
+    code.startsWith(NURSING) && (type !== "medical" || tags.includes("985"))
+  );
+}
+
 function admitsApart(
   college: KnownCollege,
+  name: string,
   fieldCodes: readonly string[],
 ): boolean {
-  const isOwnTrade = (code: string) =>
-    code.startsWith("13")
-      ? college.type === "arts"
-      : college.type === "medical" && !college.tags.includes("985");
   return (
     fieldCodes.length > 0 &&
-    fieldCodes.every((code) => NURSING_OR_ART.test(code) && !isOwnTrade(code))
+    fieldCodes.every((code) => isSideline(college, code)) &&
+    !name.includes("试验班")
   );
 }
 
@@ -81,19 +90,22 @@ export function createIdentifier(
   const labelType = memoize(typeOfLabel);
   const batchLevel = memoize(levelOfBatch);
 
+  function parseTitle({ name: fullName, note, category, level }: RawProgramme) {
+    const [name = "", ...rest] = clausesOf(fullName);
+    const clauses = [...rest, ...clausesOf(note)];
+    const { link, members } =
+      level === "vocational"
+        ? { link: NOT_IN_CATALOGUE, members: [] }
+        : linkOf(name, category, clauses);
+    const type = strongest(typeOfMajor(name), typeOfClauses(clauses));
+    return { name, link, note: briefNote(clauses, members), type };
+  }
   const readTitle = memoize(
-    ({ name: fullName, note, category, level }: RawProgramme) => {
-      const [name = "", ...rest] = clausesOf(fullName);
-      const clauses = [...rest, ...clausesOf(note)];
-      const { link, members } =
-        level === "vocational"
-          ? { link: NOT_IN_CATALOGUE, members: [] }
-          : linkOf(name, category, clauses);
-      const type = strongest(typeOfMajor(name), typeOfClauses(clauses));
-      return { name, link, note: briefNote(clauses, members), type };
-    },
+    parseTitle,
     ({ name, note, category, level }) => `${level}|${category}|${name}|${note}`,
   );
+  // The default cache is a plain object, which is slow with this many long keys.
+  readTitle.cache = new Map();
 
   /** Plans in 3+1+2 provinces leave out the first-choice subject, since their track implies it. */
   const readRequirement = memoize(
@@ -152,11 +164,12 @@ export function createIdentifier(
       },
     );
     return {
+      side: raw.side,
       college,
       name: title.name,
       note: title.note,
       link: title.link,
-      admitsApart: admitsApart(college, title.link.fieldCodes),
+      admitsApart: admitsApart(college, title.name, title.link.fieldCodes),
       planYear: raw.planYear,
       planType,
       requirement: readRequirement(raw.requirement, raw.side),

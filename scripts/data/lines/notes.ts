@@ -8,7 +8,7 @@ const MOST_MEMBERS = 6;
 
 const LABEL =
   /(班|方向|计划|项目|学位|学堂|书院|一体化|连读|年制|[AB]类(考生)?)$/;
-const PROSE = /^[含可不非设与为在该以]|详见|须|要求|选拔|入[校学]|、/;
+const PROSE = /^[-+“"含可不非设与为在该以颁授]|详见|须|要求|选拔|入[校学]|、/;
 const CAMPUS = /^(?:.{2}地点[:为]?|在)?([^:、在\d]{1,6}校区)(?:办学|就读)?$/;
 
 /** Conditions that shut a candidate out, in our own fixed words. */

@@ -1,4 +1,5 @@
 import memoize from "lodash/memoize";
+import uniqBy from "lodash/uniqBy";
 
 import { hasThreeSubjectVocationalScores } from "@/lib/admission/coverage";
 import { rankOfScore, type RankTable } from "@/lib/admission/rank-table";
@@ -22,7 +23,10 @@ export const linesOf = (pool: DraftPool): DraftLine[] => [
 
 /** Whether the sources' own ranks are on the table's scale. 专科 ranks often count only the candidates still left. */
 function sharesScale(table: RankTable, lines: readonly DraftLine[]): boolean {
-  const ratios = lines.flatMap(({ score, rank }) => {
+  const ratios = uniqBy(
+    lines.filter((line) => line.rank),
+    "score",
+  ).flatMap(({ score, rank }) => {
     const lookup = rankOfScore(table, score);
     return rank && lookup.kind === "ranked" && !lookup.inTopRow
       ? rank / lookup.rank
@@ -47,15 +51,20 @@ function createRanker(
     rankKind: "within" | "beyond",
     rankBound: number,
   ): Ranking {
+    // A source that only repeats the bound knows no more than the table does.
     const fits = (rank: number) =>
-      rankKind === "within" ? rank <= rankBound : rank >= rankBound;
+      rankKind === "within" ? rank < rankBound : rank > rankBound;
     const rank = median(
       witnesses.flatMap((line) =>
         line.score === score && line.rank && fits(line.rank) ? line.rank : [],
       ),
     );
     return rank
-      ? { minRank: rank, rankKind: "source", rankBound: null }
+      ? {
+          minRank: rank,
+          rankKind: isEstimate ? "estimate" : "source",
+          rankBound: null,
+        }
       : { minRank: null, rankKind, rankBound };
   }
 

@@ -2,6 +2,8 @@ import sortBy from "lodash/sortBy";
 
 import type { Level } from "@/lib/admission/college";
 import type { AdmissionType } from "@/lib/admission/lines";
+import { scoreOfRank } from "@/lib/admission/rank-table";
+import { trackModeIn } from "@/lib/admission/tracks";
 
 import type { KnownCollege } from "../colleges/directory";
 import type {
@@ -34,6 +36,10 @@ export interface Intake {
   overrule(line: DraftLine, type: AdmissionType, reason: string): void;
 }
 
+/** Where a false "safe" costs a family most, and so where less is needed to doubt a line. */
+export const isElite = ({ college }: Intake): boolean =>
+  college.tags.includes("211");
+
 export const isOrdinary = (line: DraftLine): boolean =>
   line.admissionType === "ordinary";
 
@@ -53,15 +59,42 @@ export const ordinaryListed = ({ listed }: Intake): DraftCollegeLine[] =>
 export const isBare = (line: DraftLine): boolean =>
   line.figure === "collegeLowest";
 
+/** Bonus points, later rounds and closed majors put this much between a college's line and its majors'. */
+export const SLACK_POINTS = 10;
 export const SHARP_POINTS = 20;
 
-/** Whether a line admitted candidates so many times further down the ranking than another did. */
-export function isTimesDeeper(
+const depthOf = ({ ranking }: DraftLine) =>
+  ranking.minRank ?? ranking.rankBound ?? NaN;
+
+/** Far in both points and rank: ranks alone swing at the top of the table, and points alone at its foot. */
+export function isFarUnder(
   line: DraftLine,
   other: DraftLine,
   times: number,
 ): boolean {
-  const depth = ({ ranking }: DraftLine) =>
-    ranking.minRank ?? ranking.rankBound ?? NaN;
-  return depth(line) > times * depth(other);
+  return (
+    other.score - line.score >= SHARP_POINTS &&
+    depthOf(line) > times * depthOf(other)
+  );
+}
+
+/** The same across years, with the other year's rank read as this year's score. */
+export function isFarUnderOtherYear(
+  { pool }: Intake,
+  line: DraftLine,
+  other: DraftLine,
+  times: number,
+): boolean {
+  // A change of tracks can by itself double a rank.
+  const slack =
+    trackModeIn(pool.province, line.year) ===
+    trackModeIn(pool.province, other.year)
+      ? 1
+      : 2;
+  if (!(depthOf(line) > slack * times * depthOf(other))) return false;
+  const equal = scoreOfRank(
+    pool.rankTables.get(line.year) ?? [],
+    depthOf(other),
+  );
+  return equal !== null && equal.score - line.score >= SHARP_POINTS;
 }

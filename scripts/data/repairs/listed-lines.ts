@@ -1,14 +1,15 @@
-import { scoreOfRank } from "@/lib/admission/rank-table";
-
 import type { Habit } from "./habits";
 import {
   isBare,
+  isElite,
   isOrdinary,
-  isTimesDeeper,
+  isFarUnder,
+  isFarUnderOtherYear,
   ordinaryListed,
   ordinaryMajors,
   setsLine,
   SHARP_POINTS,
+  SLACK_POINTS,
   type Intake,
 } from "./intake";
 import type { DraftLine } from "../lines/draft";
@@ -37,21 +38,29 @@ export function setAsideSecondRound(intake: Intake): void {
 /** Police, military and 综合评价 colleges have a bare score like any other, but most candidates cannot file them. */
 export function retypeByHabit(intake: Intake, habit: Habit | undefined): void {
   const { college, level, majors } = intake;
+  if (level !== "undergraduate") return;
   const isService = college.isMilitary || /警察|警官|公安/.test(college.name);
-  const isEarlyHere =
-    !majors.some(({ line }) => isOrdinary(line)) &&
-    majors.some(({ line }) => line.admissionType === "early");
-  const type =
-    isService || isEarlyHere ? "early" : (habit?.usualType ?? "ordinary");
-  if (level !== "undergraduate" || type === "ordinary") return;
-  const [lowest] = ordinaryMajors(intake);
+  const lowest = ordinaryMajors(intake)[0]?.line;
   for (const line of ordinaryListed(intake)) {
-    if (!isBare(line) || line.score === lowest?.line.score) continue;
-    intake.overrule(
-      line,
-      type,
-      "a bare score of a college that seldom admits in an ordinary batch",
-    );
+    const isUnexplained = isBare(line)
+      ? line.score !== lowest?.score
+      : college.isMilitary && !lowest;
+    const fitsEarlyMajors =
+      !lowest &&
+      majors.some(
+        (major) =>
+          major.line.admissionType === "early" &&
+          major.line.score >= line.score,
+      );
+    const type =
+      isService || fitsEarlyMajors ? "early" : (habit?.usualType ?? "ordinary");
+    if (isUnexplained && type !== "ordinary") {
+      intake.overrule(
+        line,
+        type,
+        "an unexplained line of a college that seldom admits in an ordinary batch",
+      );
+    }
   }
 }
 
@@ -90,28 +99,24 @@ export function doubtLowLines(
 ): void {
   const majors = ordinaryMajors(intake);
   const lowest = majors[0]?.line;
-  const otherRank = otherYear?.ranking.minRank;
-  const otherScore = otherRank
-    ? scoreOfRank(intake.pool.rankTables.get(intake.year) ?? [], otherRank)
-        ?.score
-    : undefined;
-
   for (const line of ordinaryListed(intake)) {
-    const isFarUnder = (witness?: DraftLine, score = 0) =>
-      witness &&
-      score - line.score >= SHARP_POINTS &&
-      isTimesDeeper(line, witness, isBare(line) && lowest ? 1.5 : 2);
-    const isUnderMajors = isFarUnder(lowest, lowest?.score);
-    if (majors.length >= 3) {
-      if (isUnderMajors)
-        intake.overrule(
-          line,
-          "doubtful",
-          "far under the college's lowest ordinary major",
-        );
+    // A bare score is the less reliable figure, so less is needed to doubt it.
+    const times = isBare(line) && lowest ? 1.5 : 2;
+    const isUnderMajors = lowest && isFarUnder(line, lowest, times);
+    const isUnvouched =
+      !lowest ||
+      isUnderMajors ||
+      (isElite(intake) && lowest.score - line.score > SLACK_POINTS);
+    if (isUnderMajors && majors.length >= 3) {
+      intake.overrule(
+        line,
+        "doubtful",
+        "far under the college's lowest ordinary major",
+      );
     } else if (
-      (isUnderMajors || !lowest) &&
-      isFarUnder(otherYear, otherScore)
+      isUnvouched &&
+      otherYear &&
+      isFarUnderOtherYear(intake, line, otherYear, times)
     ) {
       intake.overrule(
         line,

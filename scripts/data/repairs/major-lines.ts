@@ -1,22 +1,24 @@
+import { leadsTo } from "@/lib/admission/major";
+
 import { lineFromMajor } from "./from-majors";
 import type { Habit } from "./habits";
 import {
   isBare,
+  isElite,
   isOrdinary,
-  isTimesDeeper,
+  isFarUnder,
+  isFarUnderOtherYear,
   ordinaryListed,
   ordinaryMajors,
-  SHARP_POINTS,
+  SLACK_POINTS,
   type Intake,
 } from "./intake";
+import { NURSING } from "../lines/catalogue-links";
 import type { DraftLine } from "../lines/draft";
 
 /** Both are over what public colleges ask for software engineering and art. */
 const HIGH_FEE = 18_000;
 const HIGH_FEE_TIMES = 4;
-
-/** Bonus points and later rounds put a major a little under its college's line. */
-const SLACK_POINTS = 10;
 
 /** At a public college, several times the usual fee means a joint programme, whatever the note omits. */
 export function retypeByFee(intake: Intake, habit: Habit | undefined): void {
@@ -73,38 +75,54 @@ export function reconcileWithListed(intake: Intake): void {
   const special = intake.listed.filter((line) => !isOrdinary(line));
   for (const { programme, line } of under) {
     const twin = special.find((other) => other.score === line.score);
-    if (
-      special.some(
-        (other) =>
-          other.admissionType === "separate" && other.score <= line.score,
-      )
-    ) {
+    const isListedApart = special.some(
+      (other) =>
+        other.admissionType === "separate" && other.score <= line.score,
+    );
+    // Nursing stays open to those who want it, even at a medical college that lists it apart.
+    if (isListedApart && leadsTo(programme.link, NURSING))
       programme.admitsApart = true;
-    } else
-      intake.overrule(
-        line,
-        twin?.admissionType ?? "doubtful",
-        "a major far under its college's line",
-      );
+    else {
+      const type =
+        twin?.admissionType ?? (isListedApart ? "separate" : "doubtful");
+      intake.overrule(line, type, "a major far under its college's line");
+    }
   }
 }
 
-/** With no listed line to vouch for it, one major far under the rest and under the other year cannot set the line. */
-export function doubtLoneMajor(
+/**
+ * Doubts one or two majors far under both the college's others and its other year: an unlabelled plan,
+ * or a year in which too few applied. A listed line vouches for them, but at an elite college
+ * only up to three times the other year's rank.
+ */
+export function doubtStragglers(
   intake: Intake,
   otherYear: DraftLine | undefined,
 ): void {
-  const [lowest, next, third] = ordinaryMajors(intake).map(
-    (major) => major.line,
+  const majors = ordinaryMajors(intake).map((major) => major.line);
+  const count = [2, 1].find((size) => {
+    const [last, next, further] = majors.slice(size - 1);
+    return last && next && further && isFarUnder(last, next, 2);
+  });
+  const stragglers = majors.slice(0, count ?? 0);
+  const highest = stragglers.at(-1);
+  if (!highest) return;
+
+  const vouchers = ordinaryListed(intake).filter(
+    (line) => line.score <= highest.score + SLACK_POINTS,
   );
-  if (!lowest || !next || !third || ordinaryListed(intake).length > 0) return;
-  const isAlone =
-    next.score - lowest.score >= SHARP_POINTS && isTimesDeeper(lowest, next, 2);
-  if (isAlone && (!otherYear || isTimesDeeper(lowest, otherYear, 2))) {
+  const isOneOff = (times: number) =>
+    otherYear && isFarUnderOtherYear(intake, highest, otherYear, times);
+  const isDoubtful =
+    vouchers.length > 0
+      ? isElite(intake) && isOneOff(3)
+      : !otherYear || isOneOff(2);
+  if (!isDoubtful) return;
+  for (const line of [...stragglers, ...vouchers]) {
     intake.overrule(
-      lowest,
+      line,
       "doubtful",
-      "one major far under the college's others, with nothing to bear it out",
+      "far under both the college's other majors and its other year",
     );
   }
 }

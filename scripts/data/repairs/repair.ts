@@ -3,7 +3,7 @@ import partition from "lodash/partition";
 import sortBy from "lodash/sortBy";
 
 import { LEVELS, type Level } from "@/lib/admission/college";
-import { TRACK_NAMES, trackIn, trackModeIn } from "@/lib/admission/tracks";
+import { TRACK_NAMES, trackIn } from "@/lib/admission/tracks";
 
 import { groupInto } from "../collections";
 import { NOT_CHOSEN } from "../importers/raw";
@@ -18,7 +18,7 @@ import {
   setAsideSecondRound,
 } from "./listed-lines";
 import {
-  doubtLoneMajor,
+  doubtStragglers,
   reconcileWithListed,
   retypeByFee,
 } from "./major-lines";
@@ -47,17 +47,13 @@ function repairIntakes(intakes: Intake[], habit: Habit | undefined): void {
     (intake) => mainLine(completeLines(intake)) ?? [],
   );
   for (const intake of comparable) {
-    const modeIn = (year: number) => trackModeIn(intake.pool.province, year);
     const [otherYear] = sortBy(
-      mains.filter(
-        ({ year }) =>
-          year !== intake.year && modeIn(year) === modeIn(intake.year),
-      ),
+      mains.filter(({ year }) => year !== intake.year),
       ({ year }) => Math.abs(year - intake.year),
     );
     doubtLowLines(intake, otherYear);
+    doubtStragglers(intake, otherYear);
     reconcileWithListed(intake);
-    doubtLoneMajor(intake, otherYear);
   }
 }
 

@@ -1,11 +1,11 @@
 import type Sqlite from "better-sqlite3";
-import groupBy from "lodash/groupBy";
 import sortBy from "lodash/sortBy";
 
 import { levelKey, poolKey } from "@/db/reference/schema";
 import { ADMISSION_TYPES, type AdmissionType } from "@/lib/admission/lines";
 import { packRequirement } from "@/lib/admission/subjects";
 
+import { groupInto } from "../collections";
 import { coverageOf } from "../coverage";
 import type {
   CollegeLineRecord,
@@ -46,11 +46,11 @@ export function writePools(
     );
 
   function writeCollegeLines(pool: PoolData) {
-    const slots = groupBy(
+    const slots = groupInto(
       pool.collegeLines,
       (line) => `${line.year}|${line.level}|${line.collegeId}`,
     );
-    for (const lines of Object.values(slots)) {
+    for (const lines of slots.values()) {
       sortBy(lines, [
         (line) => !line.isMain,
         typeKey,
@@ -83,9 +83,11 @@ export function writePools(
   }
 
   function writeProgrammes(pool: PoolData) {
-    for (const programmes of Object.values(
-      groupBy(pool.programmes, ({ level, collegeId }) => level + collegeId),
-    )) {
+    const slots = groupInto(
+      pool.programmes,
+      ({ level, collegeId }) => level + collegeId,
+    );
+    for (const programmes of slots.values()) {
       sortBy(programmes, [
         typeKey,
         ({ lines }) => -(lines.at(-1)?.minScore ?? 0),
