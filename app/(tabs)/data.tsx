@@ -1,3 +1,1 @@
-export default function Tab() {
-  return null;
-}
+export { DataScreen as default } from "@/components/lookup/data-screen";

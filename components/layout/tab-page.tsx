@@ -1,11 +1,13 @@
 import { useScrollToTop } from "expo-router";
-import { type ReactNode, useRef } from "react";
-import { ScrollView, View } from "react-native";
+import { type ComponentRef, type ReactNode, useRef } from "react";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Text } from "@/components/ui/text";
+import { CARET_CLEARANCE } from "@/constants/theme";
 import { useColors } from "@/hooks/use-theme";
 
+import { FormScroll } from "./form-scroll";
 import { Themed } from "./themed";
 
 interface TabPageProps {
@@ -20,7 +22,7 @@ interface TabPageProps {
 export function TabPage({ title, subtitle, aside, children }: TabPageProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const scroller = useRef<ScrollView>(null);
+  const scroller = useRef<ComponentRef<typeof FormScroll>>(null);
   useScrollToTop(scroller);
 
   return (
@@ -30,24 +32,27 @@ export function TabPage({ title, subtitle, aside, children }: TabPageProps) {
       className="flex-1 bg-bar"
       style={{ paddingTop: insets.top }}
     >
-      <ScrollView
+      <FormScroll
         ref={scroller}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="w-full max-w-column gap-5 self-center px-5 pb-8 pt-6"
+        automaticallyAdjustKeyboardInsets
+        bottomOffset={CARET_CLEARANCE}
       >
-        <View>
-          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-            <Text role="heading" variant="display">
-              {title}
+        <View className="w-full max-w-column gap-5 self-center px-5 pb-8 pt-6">
+          <View>
+            <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+              <Text role="heading" variant="display">
+                {title}
+              </Text>
+              {aside}
+            </View>
+            <Text variant="label" strong={false} color="muted">
+              {subtitle}
             </Text>
-            {aside}
           </View>
-          <Text variant="label" strong={false} color="muted">
-            {subtitle}
-          </Text>
+          {children}
         </View>
-        {children}
-      </ScrollView>
+      </FormScroll>
     </Themed>
   );
 }

@@ -1,14 +1,13 @@
-import { type Href, router } from "expo-router";
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Card } from "@/components/ui/card";
 import { Chip, ChipGroup } from "@/components/ui/chip";
+import { EntryCard } from "@/components/ui/entry-card";
 import { HeroCard } from "@/components/ui/hero-card";
-import { Icon, type IconName, IconTile } from "@/components/ui/icon";
+import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import type { Tone } from "@/constants/theme";
 import { useColleges } from "@/hooks/use-colleges";
 import { useCompare } from "@/hooks/use-compare";
 import { useMajors } from "@/hooks/use-majors";
@@ -77,32 +76,6 @@ function CollegeShelf() {
   );
 }
 
-interface EntryProps {
-  href: Href;
-  icon: IconName;
-  tone: Tone;
-  title: string;
-  detail: string;
-}
-
-function Entry({ href, icon, tone, title, detail }: EntryProps) {
-  return (
-    <Card
-      flush
-      onPress={() => router.push(href)}
-      className="min-w-[150px] grow basis-[40%] flex-row items-center gap-2.5 p-3"
-    >
-      <IconTile name={icon} tone={tone} />
-      <View className="flex-1">
-        <Text variant="label">{title}</Text>
-        <Text variant="caption" color="muted">
-          {detail}
-        </Text>
-      </View>
-    </Card>
-  );
-}
-
 /** The ways into the library. */
 export function LibraryEntries() {
   const { t } = useTranslation();
@@ -113,7 +86,7 @@ export function LibraryEntries() {
     <View className="gap-2">
       <CollegeShelf />
       <View className="flex-row flex-wrap gap-2.5">
-        <Entry
+        <EntryCard
           href="/majors"
           icon="albums-outline"
           tone="purple"
@@ -124,7 +97,7 @@ export function LibraryEntries() {
               : t("library.home.majors", { total: majors })
           }
         />
-        <Entry
+        <EntryCard
           href="/compare"
           icon="git-compare-outline"
           tone="blue"
@@ -134,14 +107,14 @@ export function LibraryEntries() {
             { total: compared, max: MAX_COMPARED },
           )}
         />
-        <Entry
+        <EntryCard
           href="/articles"
           icon="newspaper-outline"
           tone="amber"
           title={t("knowledge.articles.title")}
           detail={t("library.home.articlesDetail")}
         />
-        <Entry
+        <EntryCard
           href="/qa"
           icon="chatbubbles-outline"
           tone="green"

@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { TitleCard } from "@/components/library/title-card";
 import { Card, Divider } from "@/components/ui/card";
+import { Fact } from "@/components/ui/fact";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { useProfile } from "@/hooks/use-profile";
@@ -10,30 +11,6 @@ import { describeRequirement } from "@/lib/admission/describe-programme";
 import type { MajorDetail } from "@/lib/admission/major";
 import { meets } from "@/lib/admission/subjects";
 import { joinFacts, MISSING } from "@/lib/format";
-
-function Fact({
-  label,
-  value,
-  note,
-}: {
-  label: string;
-  value: string;
-  note?: string;
-}) {
-  return (
-    <View className="shrink grow">
-      <Text variant="caption" color="muted">
-        {label}
-      </Text>
-      <Text variant="heading">{value}</Text>
-      {note !== undefined && (
-        <Text variant="caption" color="muted">
-          {note}
-        </Text>
-      )}
-    </View>
-  );
-}
 
 /** What a major is, what it asks for and where it leads. */
 export function MajorAbout({ major }: { major: MajorDetail }) {

@@ -24,6 +24,7 @@ import type { MajorDetail } from "@/lib/admission/major";
 import { provinceOf } from "@/lib/admission/provinces";
 import { type Band, BANDS } from "@/lib/admission/report/bands";
 import type { Offering } from "@/lib/library/offerings";
+import { poolToLink } from "@/lib/lookup/pool";
 import { describePastLine } from "@/lib/sharing/shared-report";
 
 import { MajorAbout } from "./major-about";
@@ -72,8 +73,7 @@ function MajorPage({ major }: { major: MajorDetail }) {
   const listed = band === "all" ? all : inBand(band);
   const params = {
     majorCode: major.code,
-    province: pool?.provinceCode,
-    track: pool?.track,
+    ...poolToLink(pool),
   };
   const order = !profile
     ? "byFame"

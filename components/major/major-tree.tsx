@@ -1,10 +1,9 @@
 import groupBy from "lodash/groupBy";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
 import { Divider } from "@/components/ui/card";
-import { Icon } from "@/components/ui/icon";
+import { Disclosure } from "@/components/ui/disclosure";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { DISCIPLINES, type Major } from "@/lib/admission/major";
@@ -20,29 +19,25 @@ function Category({
   majors: Major[];
   startsOpen: boolean;
 }) {
-  const [open, setOpen] = useState(startsOpen);
   return (
     <View>
-      <Touchable
-        role="button"
-        feedback="row"
-        aria-expanded={open}
-        onPress={() => setOpen(!open)}
-        className="min-h-[52px] flex-row items-center gap-2 px-4 py-2"
+      <Disclosure
+        startsOpen={startsOpen}
+        heading={(isOpen) => (
+          <>
+            <Text
+              variant="label"
+              color={isOpen ? "blue" : "main"}
+              className="flex-1"
+            >
+              {name}
+            </Text>
+            <Text variant="caption" color="muted">
+              {majors.length}
+            </Text>
+          </>
+        )}
       >
-        <Text variant="label" color={open ? "blue" : "main"} className="flex-1">
-          {name}
-        </Text>
-        <Text variant="caption" color="muted">
-          {majors.length}
-        </Text>
-        <Icon
-          name={open ? "chevron-up" : "chevron-down"}
-          size={16}
-          color="faint"
-        />
-      </Touchable>
-      {open && (
         <View className="mx-3 mb-3 overflow-hidden rounded-xl bg-open-card">
           {majors.map((major) => (
             <Touchable
@@ -59,7 +54,7 @@ function Category({
             </Touchable>
           ))}
         </View>
-      )}
+      </Disclosure>
       <Divider inset />
     </View>
   );

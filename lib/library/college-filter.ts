@@ -19,8 +19,6 @@ export interface CollegeFilter {
   levels: readonly Level[];
 }
 
-export type Facet = keyof CollegeFilter;
-
 export const NO_FILTER: CollegeFilter = {
   tags: [],
   provinces: [],
@@ -29,8 +27,11 @@ export const NO_FILTER: CollegeFilter = {
   levels: [],
 };
 
-const allows = (chosen: readonly string[], value: string) =>
-  chosen.length === 0 || chosen.includes(value);
+/** Choosing nothing in a facet allows everything. */
+export const allows = <Value>(
+  chosen: readonly Value[],
+  value: Value,
+): boolean => chosen.length === 0 || chosen.includes(value);
 
 export function matchesFilter(
   college: College,

@@ -20,6 +20,7 @@ import {
   type CollegeRecord,
   ordinaryProgrammes,
 } from "@/lib/library/college-record";
+import { poolToLink } from "@/lib/lookup/pool";
 
 import { LineRow } from "./line-row";
 import { LinesCard } from "./lines-card";
@@ -34,8 +35,7 @@ function Programmes({ record, pool }: { record: CollegeRecord; pool: Pool }) {
 
   const params = {
     collegeId: record.college.id,
-    province: pool.provinceCode,
-    track: pool.track,
+    ...poolToLink(pool),
   };
   return (
     <Section

@@ -13,6 +13,7 @@ import { useCompare } from "@/hooks/use-compare";
 import { usePool } from "@/hooks/use-pool";
 import type { College } from "@/lib/admission/college";
 import { describeCollege } from "@/lib/library/college-facts";
+import { poolToLink } from "@/lib/lookup/pool";
 
 import { AboutSections } from "./about-sections";
 import { AdmissionSections } from "./admission-sections";
@@ -51,8 +52,7 @@ function Links({ collegeId }: { collegeId: string }) {
   const pool = usePool();
   const params = {
     collegeId,
-    province: pool?.provinceCode,
-    track: pool?.track,
+    ...poolToLink(pool),
   };
   return (
     <Section title={t("common.more")} className="mt-2">

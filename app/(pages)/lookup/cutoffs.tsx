@@ -1,0 +1,1 @@
+export { CutoffsScreen as default } from "@/components/lookup/cutoffs/cutoffs-screen";

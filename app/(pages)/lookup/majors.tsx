@@ -1,0 +1,1 @@
+export { MajorScoresScreen as default } from "@/components/lookup/majors/major-scores-screen";

@@ -1,0 +1,1 @@
+export { RankScreen as default } from "@/components/lookup/rank/rank-screen";

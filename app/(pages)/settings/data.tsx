@@ -1,0 +1,1 @@
+export { AboutDataScreen as default } from "@/components/lookup/about/about-data-screen";
