@@ -84,7 +84,7 @@ export function useDeleteReport() {
 
 /** Changes a report wherever it is held: saved, current or both. */
 export function useEditReport(id: string) {
-  const { mutate } = useLocalMutation(
+  const { mutate, mutateAsync } = useLocalMutation(
     KEY,
     async (db, edit: (record: ReportRecord) => ReportRecord) => {
       await editSavedReport(db, id, edit);
@@ -94,8 +94,13 @@ export function useEditReport(id: string) {
   );
   return {
     rename: (title: string) => mutate((record) => ({ ...record, title })),
+    /** Resolves once the insight is stored, or the user has been told that it is not. */
     setInsight: (aiInsight: string) =>
-      mutate((record) => ({ ...record, aiInsight, insightOutdated: false })),
+      mutateAsync((record) => ({
+        ...record,
+        aiInsight,
+        insightOutdated: false,
+      })).catch(() => undefined),
     changeItems: (change: (report: Report) => Report | null) =>
       mutate((record) => ({
         ...record,

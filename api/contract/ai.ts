@@ -118,7 +118,7 @@ export const gradeEssay = {
   schema: { body: essayRequestSchema, response: { 200: gradeSchema } },
 } as const satisfies Endpoint;
 
-export interface AiCallOptions {
+interface AiCallOptions {
   /** Opens insight, and the share of the daily budget that is kept for Pro. */
   pass?: string;
   /** Aborting also cancels the model call. */

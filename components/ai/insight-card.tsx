@@ -62,7 +62,7 @@ interface InsightCardProps {
   /** The text stored on the report, which stays readable offline and after Pro lapses. */
   insight: string | null;
   /** Called only with a whole insight, so a failed second try never replaces the first. */
-  onInsight: (text: string) => void;
+  onInsight: (text: string) => Promise<void>;
 }
 
 export function InsightCard({ report, insight, onInsight }: InsightCardProps) {
@@ -76,10 +76,11 @@ export function InsightCard({ report, insight, onInsight }: InsightCardProps) {
   const key = JSON.stringify(request);
   const live = useLiveAnswers((answers) => answers[key]);
 
-  function keep(reply: AiReply) {
+  /** The insight shows as finished only once it is stored. */
+  async function keep(reply: AiReply) {
     setLatest(reply);
     if (reply.outcome === "done" && reply.text !== "")
-      onInsight(reply.text.trim());
+      await onInsight(reply.text.trim());
   }
 
   const start = () =>

@@ -4,7 +4,7 @@ import type { Limit } from "@/server/limits/counters";
 import { Refusal } from "@/server/refusal";
 
 /** A Pro member is counted by purchase, wherever they call from; anybody else by network address. */
-export interface Spender {
+interface Spender {
   caller: string;
   passHolder?: string;
 }

@@ -22,7 +22,7 @@ export interface Evidence {
   readonly vocabulary: Vocabulary;
 }
 
-export type Ruling = { type: "text"; text: string } | { type: "withheld" };
+type Ruling = { type: "text"; text: string } | { type: "withheld" };
 
 /** The guard reads no English numerals, so it lets none through. */
 const ENGLISH_NUMERAL = /hundred|thousand/;
