@@ -2,19 +2,10 @@ const path = require("node:path");
 
 const { getConfig } = require("expo/config");
 
-const { exp: release } = getConfig(path.dirname(__dirname), {
-  isPublicConfig: true,
-});
+process.env.APP_VARIANT = "dev";
+const { exp } = getConfig(path.dirname(__dirname), { isPublicConfig: true });
 
-// Its own name and ids let the dev client sit beside a store build on one phone.
 module.exports = {
-  ...release,
-  name: `${release.name} Dev`,
-  scheme: `${release.scheme}-dev`,
-  ios: {
-    ...release.ios,
-    bundleIdentifier: `${release.ios.bundleIdentifier}.dev`,
-  },
-  android: { ...release.android, package: `${release.android.package}.dev` },
-  experiments: { ...release.experiments, typedRoutes: false },
+  ...exp,
+  experiments: { ...exp.experiments, typedRoutes: false },
 };
