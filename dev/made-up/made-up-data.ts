@@ -113,7 +113,7 @@ function poolOf(province: Province, track: Track): PoolData {
   );
   const programmes = STANDINGS.flatMap(({ college, share }, place) =>
     open
-      .filter((_, index) => (index + place) % 3 !== 0)
+      .filter((_, index) => (index + place) % 3 === 0)
       .map(({ code, name }, index): ProgrammeRecord => {
         const isDegree = college.level === "undergraduate";
         return {

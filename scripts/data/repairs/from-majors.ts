@@ -9,22 +9,12 @@ const typeOf = (major: Admitted) =>
     : major.line.admissionType;
 
 export function lineFromMajor(major: Admitted): DraftCollegeLine {
-  const { tally, year, batch, score, rank, figure, level, ranking } =
-    major.line;
-  const { college, name: note } = major.programme;
-  const admissionType = typeOf(major);
+  const { college, name } = major.programme;
   return {
-    tally,
-    year,
-    batch,
-    score,
-    rank,
-    figure,
-    level,
-    admissionType,
-    ranking,
+    ...major.line,
+    admissionType: typeOf(major),
     college,
-    note,
+    note: name,
     role: "derived",
   };
 }

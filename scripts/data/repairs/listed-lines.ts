@@ -37,8 +37,7 @@ export function setAsideSecondRound(intake: Intake): void {
 
 /** Police, military and 综合评价 colleges have a bare score like any other, but most candidates cannot file them. */
 export function retypeByHabit(intake: Intake, habit: Habit | undefined): void {
-  const { college, level, majors } = intake;
-  if (level !== "undergraduate") return;
+  const { college, majors } = intake;
   const isService = college.isMilitary || /警察|警官|公安/.test(college.name);
   const lowest = ordinaryMajors(intake)[0]?.line;
   for (const line of ordinaryListed(intake)) {
