@@ -93,3 +93,6 @@ export const FONTS = {
 
 /** Content keeps to a centred column of this width on tablets and in wide windows. */
 export const COLUMN_WIDTH = 640;
+
+/** Room between the caret and the keyboard, enough for a field's hint or error. */
+export const CARET_CLEARANCE = 56;

@@ -1,12 +1,18 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { View } from "react-native";
+import {
+  KeyboardAvoidingView,
+  KeyboardStickyView,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
+import { CARET_CLEARANCE } from "@/constants/theme";
+
+import { FormScroll } from "./form-scroll";
 
 /** A page opened by a link has nothing behind it, so it goes home. */
 export function goBack(): void {
@@ -45,6 +51,7 @@ export function Page({
 }: PageProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
   const column = `w-full self-center ${wide ? "max-w-wide" : "max-w-column"}`;
 
   return (
@@ -80,29 +87,41 @@ export function Page({
         </View>
         {top && <View className={`gap-1 px-4 pb-2.5 ${column}`}>{top}</View>}
       </View>
+      {/* A page with a list of its own shrinks for the keyboard. Any other scrolls the caret clear of it. */}
       <KeyboardAvoidingView
+        enabled={!scroll}
         behavior="padding"
         automaticOffset
         style={{ flex: 1 }}
       >
         <View className="flex-1 bg-page">
           {scroll ? (
-            <ScrollView
+            <FormScroll
               key={scrollKey}
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
-              contentContainerClassName={`gap-3 p-4 pb-8 ${column}`}
+              bottomOffset={footerHeight + CARET_CLEARANCE}
             >
-              {children}
-            </ScrollView>
+              <View className={`gap-3 p-4 pb-8 ${column}`}>{children}</View>
+            </FormScroll>
           ) : (
             <View className={`flex-1 ${column}`}>{children}</View>
           )}
         </View>
         {footer && (
-          <View className="border-t border-field">
-            <View className={`gap-2 px-4 py-2.5 ${column}`}>{footer}</View>
-          </View>
+          <KeyboardStickyView
+            enabled={scroll}
+            offset={{ opened: insets.bottom }}
+          >
+            <View
+              className="border-t border-field bg-bar"
+              onLayout={({ nativeEvent }) =>
+                setFooterHeight(nativeEvent.layout.height)
+              }
+            >
+              <View className={`gap-2 px-4 py-2.5 ${column}`}>{footer}</View>
+            </View>
+          </KeyboardStickyView>
         )}
       </KeyboardAvoidingView>
     </View>
