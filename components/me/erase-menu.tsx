@@ -18,6 +18,7 @@ export function EraseMenu() {
   const erase = () =>
     eraseAll().then(
       () => {
+        if (router.canDismiss()) router.dismissAll();
         router.replace("/");
         showToast("success", t("me.erase.done"));
       },
