@@ -71,7 +71,7 @@ export function useConversation(id: string, { record, collegeName }: Origin) {
       { conversationId: id, reportId: record?.id ?? null, text, answer },
       context.today,
     );
-    show([...shown(), turn]);
+    show([...shown().slice(-TURNS.earlier), turn]);
     return turn;
   });
 

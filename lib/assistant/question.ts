@@ -47,6 +47,7 @@ export type Aspect =
   | "members"
   // Past lines
   | "lines"
+  | "peers"
   | "everyMajor"
   | "lowest"
   | "highest"
@@ -101,6 +102,8 @@ export interface Wishes {
   /** 不出省 and 想出省, which mean a place only once the candidate's province is known. */
   home?: "stay" | "leave";
   tags?: EliteTag[];
+  /** 双非: neither 985 nor 211. */
+  isNonElite?: true;
   types?: CollegeType[];
   avoidedTypes?: CollegeType[];
   ownership?: Ownership;
@@ -108,6 +111,7 @@ export interface Wishes {
   /** Yuan a year. */
   maxTuition?: number;
   avoidedFields?: Field[];
+  avoidedColleges?: NamedCollege[];
 }
 
 export interface NamedCollege {
@@ -136,6 +140,8 @@ export interface Ambiguity {
 /** A question as understood, with its gaps filled from the context. Plain JSON. */
 export interface Question {
   text: string;
+  /** The text without its names and figures, which the knowledge base does not know. */
+  gist?: string;
   intent: Intent;
   aspect?: Aspect;
   candidate: Candidate;

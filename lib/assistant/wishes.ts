@@ -40,7 +40,9 @@ export function meetsWishes(
   return (
     isWhereWished(college, wishes, homeCode) &&
     (!tags || tags.some((tag) => college.tags.includes(tag))) &&
+    !(wishes.isNonElite && college.tags.includes("211")) &&
     (!types || types.includes(college.type)) &&
+    !wishes.avoidedColleges?.some(({ id }) => id === college.id) &&
     !avoidedTypes?.includes(college.type) &&
     (!ownership || college.ownership === ownership)
   );
@@ -49,11 +51,12 @@ export function meetsWishes(
 /** The words that take wishes back (不限地区), and the wishes that each covers. */
 export const WISH_TOPICS = {
   地区: ["places", "avoidedPlaces", "home"],
-  层次: ["tags", "level"],
+  层次: ["tags", "isNonElite", "level"],
   类型: ["types", "avoidedTypes"],
   性质: ["ownership"],
   学费: ["maxTuition"],
   专业: ["avoidedFields"],
+  学校: ["avoidedColleges"],
 } as const satisfies Record<string, readonly (keyof Wishes)[]>;
 
 export type WishTopic = keyof typeof WISH_TOPICS;
@@ -86,9 +89,16 @@ export function describeWishes(
     ["类型", typeNames(types)],
     ["类型", avoidedTypes && `不要${typeNames(avoidedTypes)}`],
     ["层次", tags?.map((tag) => t(`terms.tag.${tag}`)).join("或")],
+    ["层次", wishes.isNonElite && "双非"],
     ["层次", level && t(`terms.level.${level}`)],
     ["学费", maxTuition ? `学费 ${formatCount(maxTuition)} 元以内` : undefined],
+    ["学校", wishes.avoidedColleges && `除了${names(wishes.avoidedColleges)}`],
     ["专业", avoidedFields && `不学${names(avoidedFields)}`],
   ];
   return labels.flatMap(([topic, label]) => (label ? [{ topic, label }] : []));
 }
+
+export const joinWishes = (wishes: Wishes): string =>
+  describeWishes(wishes)
+    .map(({ label }) => label)
+    .join("、");

@@ -19,10 +19,16 @@ import { standingOf } from "@/lib/admission/standing";
 import { inChinese as t } from "@/lib/i18n";
 
 import type { CollegeRow, MajorLineRow, Standing } from "../answer";
-import type { Question } from "../question";
+import type { Field, Question } from "../question";
 import { answerCutoff } from "./cutoff";
-import { collegesOf, type Desk, fieldsAt, type Reply } from "./desk";
-import { closestFirst, collegesCard, mainLines, majorLinesCard } from "./lines";
+import { collegesOf, type Desk, type Reply } from "./desk";
+import {
+  closestFirst,
+  collegesCard,
+  fieldsAt,
+  mainLines,
+  majorLinesCard,
+} from "./lines";
 import { ASK_FIGURE, forEachPool, profileOf } from "./pools";
 import { caveats, describeStanding } from "./standing";
 import { bullets, lineOf, listed, poolName } from "./wording";
@@ -48,7 +54,8 @@ function toMajorRow(
   };
 }
 
-export interface Judgement {
+interface Judgement {
+  fields: Field[];
   verdict: Verdict;
   row: CollegeRow;
   planYear: number;
@@ -62,7 +69,7 @@ export async function judge(
   desk: Desk,
 ): Promise<Judgement> {
   const { candidate } = question;
-  const fields = fieldsAt(question, college);
+  const fields = await fieldsAt(college, pool, question, desk);
   const [profile, admissions] = await Promise.all([
     profileOf(candidate, pool, desk),
     desk.source.admissions(pool, college.level),
@@ -83,6 +90,7 @@ export async function judge(
       odds: verdict.item?.odds ?? undefined,
     },
     planYear: admissions.planYear,
+    fields,
   };
 }
 
@@ -100,9 +108,9 @@ function describeCollegeChance({ verdict, row }: Judgement): string {
 }
 
 /** The conclusion: on the major if one was asked about, since a college within reach says little of it. */
-function conclude(judgement: Judgement, question: Question): string {
+function conclude(judgement: Judgement): string {
   const { college, majors, item } = judgement.verdict;
-  const fields = fieldsAt(question, college);
+  const { fields } = judgement;
   const [major] = majors;
   if (major)
     return `${college.name}的${describeMajorVerdict(t, major)}${major.outcome === "subjectsClosed" ? "" : newestLine(major.lines)}`;
@@ -158,8 +166,8 @@ async function chanceIn(
     await profileOf(candidate, pool, desk),
   );
   const conclusions = judgements.map((judgement) =>
-    conclude(judgement, question)
-      .replace(/「([冲稳保])」/, "「**$1**」")
+    conclude(judgement)
+      .replace(/属于「([冲稳保])」/, "属于「**$1**」")
       .replace(/希望很小|不能报/, "**$&**"),
   );
   const only = judgements.length === 1 ? judgements[0] : undefined;
@@ -179,22 +187,27 @@ async function chanceIn(
       return majorLinesCard(college, pool, rows, planYear);
     },
   );
+  const collegeCard = collegesCard(
+    `${poolName(pool)}录取线`,
+    judgements.map(({ row }) => row),
+    pool,
+  );
+  const { warnings, notes } = caveats(
+    judgements.flatMap(({ verdict }) => verdict.notices),
+    candidate,
+  );
   return {
-    say: isOneOfTwoTracks
-      ? [`${basis}${only ? "" : "\n\n"}${findings}`]
-      : [findings, basis, ...(only ? explain(only) : [])],
-    notes: caveats(
-      judgements.flatMap(({ verdict }) => verdict.notices),
-      candidate,
-    ),
-    cards: [
-      collegesCard(
-        `${poolName(pool)}录取线`,
-        judgements.map(({ row }) => row),
-        pool,
-      ),
-      ...majorCards,
+    say: [
+      ...(isOneOfTwoTracks
+        ? [`${basis}${only ? "" : "\n\n"}${findings}`]
+        : [findings, basis, ...(only ? explain(only) : [])]),
+      ...warnings,
     ],
+    notes,
+    cards:
+      question.fields.length > 0
+        ? [...majorCards, collegeCard]
+        : [collegeCard, ...majorCards],
     followUps: [
       "这个成绩还能报哪些学校",
       only && `${only.row.college.name}各专业多少分`,

@@ -2,7 +2,7 @@ import type { College } from "@/lib/admission/college";
 import type { Major } from "@/lib/admission/major";
 
 import type { Question, Wishes } from "../question";
-import { describeWishes, meetsWishes } from "../wishes";
+import { joinWishes, meetsWishes } from "../wishes";
 import type { Desk, Reply } from "./desk";
 import { CARD_ROWS, factsCard } from "./lines";
 import { majorsOf } from "./major";
@@ -42,11 +42,9 @@ export async function answerCollegeList(
   const { fields, candidate } = question;
   // 最好的大学 names no kind, and no league table is held.
   const asksForTheBest =
-    fields.length === 0 && describeWishes(question.wishes).length === 0;
+    fields.length === 0 && joinWishes(question.wishes) === "";
   const wishes: Wishes = asksForTheBest ? { tags: ["985"] } : question.wishes;
-  const conditions = describeWishes(wishes)
-    .map(({ label }) => label)
-    .join("、");
+  const conditions = joinWishes(wishes);
   const matching = desk.lexicon.colleges.filter(
     (college) =>
       college.parentId === null &&

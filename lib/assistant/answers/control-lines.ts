@@ -1,5 +1,6 @@
 import { type ControlLine, entryLine } from "@/lib/admission/control-lines";
 import type { Pool } from "@/lib/admission/lines";
+import { formatCount } from "@/lib/format";
 
 import type { Aspect, LineGap, Question } from "../question";
 import type { Desk, Reply } from "./desk";
@@ -71,7 +72,7 @@ async function controlLinesIn(
   return {
     say: [
       line
-        ? `${line.year} 年${poolName(pool, line.year)}${line.batch.replace(/控制线$/, "")}的控制线是 **${line.score} 分**。${own}`
+        ? `${line.year} 年${poolName(pool, line.year)}${line.batch.replace(/控制线$/, "")}的控制线是 **${line.score} 分**${line.rank === null ? "" : `（位次 ${formatCount(line.rank)}）`}。${own}`
         : `${poolName(pool)}没有收录你问的这条线，已有的省控线见下面。`,
     ],
     notes: [

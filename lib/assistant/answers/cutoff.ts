@@ -9,16 +9,11 @@ import { DATA_YEARS } from "@/lib/admission/years";
 import { inChinese as t } from "@/lib/i18n";
 
 import type { Question } from "../question";
-import {
-  collegesOf,
-  type Desk,
-  fieldsAt,
-  mergeReplies,
-  type Reply,
-} from "./desk";
+import { collegesOf, type Desk, mergeReplies, type Reply } from "./desk";
 import {
   collegesCard,
   factsCard,
+  fieldsAt,
   inFields,
   mainLines,
   ordinaryProgrammes,
@@ -26,8 +21,8 @@ import {
   toPastLines,
 } from "./lines";
 import { ASK_PROVINCE, forEachPool } from "./pools";
-import { answerThreshold } from "./threshold";
-import { lineOf, listed, poolName } from "./wording";
+import { answerThreshold, risingLines } from "./threshold";
+import { lineOf, listed, poolName, sentence } from "./wording";
 import { yearsToShow } from "./years";
 import { hasFigure } from "../understand/candidate";
 
@@ -63,16 +58,32 @@ function describeLines(
 
 async function collegeCutoff(lookup: Lookup): Promise<Reply> {
   const { college, pool, desk } = lookup;
-  const lines = await mainLines(college, pool, desk);
+  const own = await mainLines(college, pool, desk);
+  // A college that has since been raised to 本科 has only its 专科 lines.
+  const lines =
+    own.length > 0
+      ? own
+      : await mainLines({ ...college, level: "vocational" }, pool, desk);
+  const note =
+    lines.length > own.length
+      ? "只收录了它的专科录取线，不能当作本科线"
+      : undefined;
   return {
-    say: [describeLines(college.name, lines, lookup)],
+    say: [
+      describeLines(
+        note ? `${college.name}「专科」` : college.name,
+        lines,
+        lookup,
+      ),
+      note && `${note}。`,
+    ],
     isBlank: lines.length === 0,
     notes: [
       lines.length > 0 &&
-        "这是普通类的最低线，不含中外合作和专项计划，热门专业会更高。比较时看位次，别只看分数。",
+        "这是普通类的最低线，不含专项计划等特殊类型，热门专业会更高。比较时看位次，别只看分数。",
     ],
     cards: [
-      collegesCard(`${poolName(pool)}录取线`, [{ college, lines }], pool),
+      collegesCard(`${poolName(pool)}录取线`, [{ college, lines, note }], pool),
     ],
     followUps: [`${college.name}各专业多少分`],
   };
@@ -209,10 +220,39 @@ async function specialCutoff(
   };
 }
 
+const PEERS_EACH_WAY = 3;
+
+async function peerCutoffs(lookup: Lookup): Promise<Reply> {
+  const { college, pool, question, desk } = lookup;
+  const rows = (await risingLines(pool, question, desk))
+    .map(({ row }) => row)
+    .reverse();
+  const place = rows.findIndex((row) => row.college.id === college.id);
+  if (place < 0) return collegeCutoff(lookup);
+  const start = Math.max(0, place - PEERS_EACH_WAY);
+  const end = place + 1 + PEERS_EACH_WAY;
+  const side = (word: string, from: number, to: number) =>
+    from < Math.min(to, rows.length) &&
+    `略${word}或持平的有${listed(rows.slice(from, to).map((row) => row.college))}`;
+  return {
+    say: [
+      sentence(
+        `在${poolName(pool)}，和${college.name}的录取线相比`,
+        side("高", start, place),
+        side("低", place + 1, end),
+      ),
+    ],
+    cards: [
+      collegesCard(`${poolName(pool)}录取线`, rows.slice(start, end), pool),
+    ],
+  };
+}
+
 async function cutoffOf(lookup: Lookup): Promise<Reply> {
   const { aspect, fields } = lookup.question;
   if (aspect === "joint" || aspect === "specialPlan" || aspect === "early")
     return specialCutoff(lookup, aspect);
+  if (aspect === "peers") return peerCutoffs(lookup);
   if (fields.length > 0) return fieldCutoff(lookup);
   if (aspect) return everyMajorCutoff(lookup);
 
@@ -248,11 +288,14 @@ export async function answerCutoff(
   const reply = await forEachPool(candidate, desk, async (pool) =>
     mergeReplies(
       await Promise.all(
-        colleges.map((college) =>
+        colleges.map(async (college) =>
           cutoffOf({
             college,
             pool,
-            question: { ...question, fields: fieldsAt(question, college) },
+            question: {
+              ...question,
+              fields: await fieldsAt(college, pool, question, desk),
+            },
             desk,
           }),
         ),

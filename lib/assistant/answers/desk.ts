@@ -4,7 +4,7 @@ import type { QaSearch } from "@/lib/knowledge/qa-search";
 
 import type { Answer, Card } from "../answer";
 import type { Context } from "../context";
-import type { Field, Question } from "../question";
+import type { Question } from "../question";
 import type { Source } from "../source";
 import type { Lexicon } from "../understand/lexicon";
 
@@ -53,15 +53,6 @@ export function mergeReplies(replies: readonly Reply[]): Reply {
       ? "unsure"
       : undefined,
   };
-}
-
-/** The fields asked about at one of the question's colleges. */
-export function fieldsAt(
-  { colleges, fields }: Question,
-  college: College,
-): Field[] {
-  const own = colleges.find(({ id }) => id === college.id)?.field;
-  return own && fields.some(({ name }) => name === own.name) ? [own] : fields;
 }
 
 export function collegesOf(

@@ -1,4 +1,5 @@
 import sortBy from "lodash/sortBy";
+import uniq from "lodash/uniq";
 import uniqBy from "lodash/uniqBy";
 
 import type { College } from "@/lib/admission/college";
@@ -20,7 +21,7 @@ import type {
   MajorLineRow,
   MajorLinesCard,
 } from "../answer";
-import type { Field } from "../question";
+import type { Field, Question } from "../question";
 import type { Desk } from "./desk";
 import { SOURCES } from "./wording";
 
@@ -99,6 +100,31 @@ export async function ordinaryProgrammes(
     ({ admissionType, level }) =>
       admissionType === "ordinary" && level === college.level,
   );
+}
+
+/** The fields asked about at one college. 试验班 and 专科 majors are not in the catalogue, so they are found in its own plan. */
+export async function fieldsAt(
+  college: College,
+  pool: Pool,
+  { colleges, fields, text }: Question,
+  desk: Desk,
+): Promise<Field[]> {
+  const own = colleges.find(({ id }) => id === college.id)?.field;
+  if (own && fields.some(({ name }) => name === own.name)) return [own];
+  const names = uniq(
+    (await ordinaryProgrammes(college, pool, desk))
+      .filter(({ majorCode }) => majorCode === null)
+      .map(({ name }) => name),
+  );
+  const start = (name: string) => name.slice(0, 4);
+  const typed = names.filter(
+    (name) =>
+      text.includes(start(name)) &&
+      ![college, ...fields].some((known) => known.name.includes(start(name))),
+  );
+  return typed.length > 0
+    ? typed.slice(0, 2).map((name) => ({ name, codes: [name] }))
+    : fields;
 }
 
 export function majorLinesCard(

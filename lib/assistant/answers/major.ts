@@ -1,4 +1,5 @@
 import { describeRequirement } from "@/lib/admission/describe-programme";
+import { ELECTED_COUNT } from "@/lib/admission/electives";
 import type { Major, MajorDetail } from "@/lib/admission/major";
 import { meets, type SubjectRequirement } from "@/lib/admission/subjects";
 import { joinFacts } from "@/lib/format";
@@ -9,7 +10,12 @@ import type { MajorsCard } from "../answer";
 import type { Candidate, Field, Question } from "../question";
 import { type Desk, mergeReplies, type Optional, type Reply } from "./desk";
 import { CARD_ROWS } from "./lines";
-import { entryReplyById, searchKnowledge, sureReply } from "./policy";
+import {
+  entryReplyById,
+  searchKnowledge,
+  sureReply,
+  WORTH_ADDING,
+} from "./policy";
 import { listed, SOURCES } from "./wording";
 
 export function majorsOf(fields: readonly Field[], { lexicon }: Desk): Major[] {
@@ -53,21 +59,29 @@ export function majorsCard(majors: readonly MajorDetail[]): MajorsCard {
   return { kind: "majors", rows, source: SOURCES.majors };
 }
 
-/** Whether the candidate's subjects do, as far as they are known. */
-export function describeSubjectFit(
+/** Undefined while too little is known of the candidate's subjects. */
+function fitsSubjects(
   requirement: SubjectRequirement,
   { subjects = [], droppedSubject, track }: Candidate,
-): string {
+): boolean | undefined {
   const isHumanities = track === "history" || track === "arts";
-  const lacksOne = requirement.allOf.some(
-    (subject) =>
-      subject === droppedSubject || (subject === "physics" && isHumanities),
-  );
-  if (lacksOne || (subjects.length === 3 && !meets(requirement, subjects)))
-    return "你的选科不符合这个要求。";
-  return subjects.length > 0 && meets(requirement, subjects)
-    ? "你的选科符合这个要求。"
-    : "";
+  if (
+    requirement.allOf.some(
+      (subject) =>
+        subject === droppedSubject || (subject === "physics" && isHumanities),
+    )
+  )
+    return false;
+  if (subjects.length > 0 && meets(requirement, subjects)) return true;
+  return subjects.length === ELECTED_COUNT ? false : undefined;
+}
+
+export function describeSubjectFit(
+  requirement: SubjectRequirement,
+  candidate: Candidate,
+): string {
+  const fits = fitsSubjects(requirement, candidate);
+  return fits === undefined ? "" : `你的选科${fits ? "" : "不"}符合这个要求。`;
 }
 
 function describeSubjects(
@@ -117,6 +131,23 @@ function aboutMajor(
   }
 }
 
+/** For when the candidate's subjects close a field at most colleges. */
+export async function subjectObstacles(
+  { fields, candidate }: Question,
+  desk: Desk,
+): Promise<Optional<string>[]> {
+  const majors = await detailsOf(
+    fields.flatMap((field) => majorsOf([field], desk).slice(0, 1)),
+    desk,
+  );
+  return majors.map(
+    (major) =>
+      major.usualRequirement &&
+      fitsSubjects(major.usualRequirement.requirement, candidate) === false &&
+      describeSubjects(major, candidate),
+  );
+}
+
 export async function answerMajor(
   question: Question,
   desk: Desk,
@@ -161,10 +192,9 @@ export async function answerMajor(
       entryReplyById("tuition", desk),
       facts,
     ]);
-  // Any entry that names the major matches a little, so advice beside its facts must match well.
   const advice = sureReply(
     searchKnowledge(question, desk),
-    isBroad ? CONFIDENT : CONFIDENT + 0.05,
+    isBroad ? CONFIDENT : WORTH_ADDING,
   );
   if (!advice) return facts;
   return mergeReplies(

@@ -1,17 +1,21 @@
+import compact from "lodash/compact";
+
 import { provinceOf } from "@/lib/admission/provinces";
+import { daysUntil, nextGaokao } from "@/lib/calendar";
 import type { QaEntry } from "@/lib/knowledge/qa";
 import { CONFIDENT, type QaMatch } from "@/lib/knowledge/qa-search";
 
+import { searchBothWays } from "../knowledge";
 import type { Question } from "../question";
 import { collegesOf, type Desk, mergeReplies, type Reply } from "./desk";
 import { factsCard } from "./lines";
 import { listed } from "./wording";
 
 export function searchKnowledge(
-  { text, candidate }: Question,
+  question: Question,
   { searchQa }: Desk,
 ): QaMatch[] {
-  return searchQa(text, { provinceCode: candidate.provinceCode, limit: 4 });
+  return searchBothWays(searchQa, question, question.candidate.provinceCode);
 }
 
 /** The entry's own question heads it, since a bare 不能 could be read as the reply to other words. */
@@ -23,6 +27,9 @@ function entryReply({ id, question, answer, basis }: QaEntry): Reply {
     ],
   };
 }
+
+/** Any entry that shares a name with the question matches a little, so one given beside the facts must match well. */
+export const WORTH_ADDING = CONFIDENT + 0.05;
 
 /** A runner-up this close is as likely to be the answer as the best match. */
 const CLOSE_SECOND = 0.05;
@@ -48,29 +55,6 @@ export function entryReplyById(id: string, { entryById }: Desk): Reply {
   return entry ? entryReply(entry) : { say: [] };
 }
 
-/** Things that people mention beside a score which a list of ordinary lines cannot answer, and the entry that does. */
-const SIDE_TOPICS: [RegExp, string][] = [
-  [/捡漏/, "bargain"],
-  [/警察|公安/, "police"],
-  [/中外|合作办学/, "joint-programme"],
-  [/公费师范|免费师范/, "funded-teacher"],
-  [/专项/, "special-plans"],
-  [/提前批/, "early-batch"],
-  [/复读/, "repeat-year"],
-  [/调剂/, "adjustment"],
-  [/色[弱盲]/, "colour-weak"],
-  [/民办.*还是.*[专职]|[专职].*还是.*民办/, "private-or-vocational"],
-];
-
-export function sideRemarks({ text }: Question, { entryById }: Desk): string[] {
-  return SIDE_TOPICS.flatMap(([topic, id]) => {
-    const entry = topic.test(text) ? entryById.get(id) : undefined;
-    return entry
-      ? [`**${entry.question}**\n\n${entry.answer.split("\n\n")[0]?.trim()}`]
-      : [];
-  });
-}
-
 const EARLY_ROUTES: [RegExp, string][] = [
   [/军校/, "military"],
   [/警校/, "police"],
@@ -83,6 +67,35 @@ function earlyRouteReply({ text }: Question, desk: Desk): Reply | undefined {
   const lead =
     "军校和警校多在提前批招生，按学校、专业和性别分别划线，我不给它们分冲稳保。告诉我具体校名和省份，可以查已收录的往年分数线。";
   return mergeReplies([{ say: [lead] }, entryReplyById(id, desk)]);
+}
+
+const PROVINCE_RULES: [RegExp, string][] = [
+  [/专业组|志愿模式|平行志愿|实时|[几少]个志愿/, "form"],
+  [/满分|总分|3\+[13]|文理|(哪年|几年|时候|是).*新高考/, "exam"],
+];
+
+/** The named province's own rule, which a general entry on the same matter would crowd out. */
+function provinceRule(
+  { text, candidate: { provinceCode } }: Question,
+  desk: Desk,
+): Reply | undefined {
+  const [, kind] = PROVINCE_RULES.find(([matter]) => matter.test(text)) ?? [];
+  return kind && provinceCode && text.includes(provinceOf(provinceCode).name)
+    ? entryReplyById(`${kind}-${provinceCode}`, desk)
+    : undefined;
+}
+
+function countdownReply({ text }: Question, desk: Desk): Reply | undefined {
+  if (
+    !/高考.*(还有|还剩|倒计时)|(多少天|几天|多久)就?高考/.test(text) ||
+    !/天|多久|倒计时/.test(text)
+  )
+    return undefined;
+  const { today } = desk.context;
+  return mergeReplies([
+    { say: [`离高考还有 **${daysUntil(nextGaokao(today), today)} 天**。`] },
+    entryReplyById("exam-date", desk),
+  ]);
 }
 
 function noAnswer({ candidate: { provinceCode }, text }: Question): Reply {
@@ -104,12 +117,13 @@ function noAnswer({ candidate: { provinceCode }, text }: Question): Reply {
 function knowledgeReply(question: Question, desk: Desk): Reply {
   const matches = searchKnowledge(question, desk);
   const [best, ...others] = matches;
-  if (!best) return noAnswer(question);
-  const sure = sureReply(matches);
+  const found = compact([provinceRule(question, desk), sureReply(matches)]);
+  const sure = found.length > 0 ? mergeReplies(found) : undefined;
   const related = others
     .map(({ entry }) => entry.question)
     .filter((title) => !sure?.say.includes(`**${title}**`));
   if (sure) return { ...sure, followUps: related };
+  if (!best) return noAnswer(question);
   return mergeReplies([
     {
       say: ["我不太确定你的意思。高考志愿方面，最接近的是这一条："],
@@ -123,14 +137,17 @@ function knowledgeReply(question: Question, desk: Desk): Reply {
   ]);
 }
 
+/** Matters on which a major's own caution has something to say. */
+const MAJOR_GATE = /色|视力|近视|身高|体检|艺考|单科|口试|警校/;
+
 export async function answerPolicy(
   question: Question,
   desk: Desk,
 ): Promise<Reply> {
   const colleges = collegesOf(question, desk);
   const majors = await Promise.all(
-    question.fields.map(({ codes: [code = ""] }) =>
-      desk.source.majorDetail(code),
+    (MAJOR_GATE.test(question.text) ? question.fields : []).map(
+      ({ codes: [code = ""] }) => desk.source.majorDetail(code),
     ),
   );
   return mergeReplies([
@@ -140,7 +157,9 @@ export async function answerPolicy(
           `${listed(colleges)}自己的规定我没有收录，请查它当年的招生章程。`,
       ],
     },
-    earlyRouteReply(question, desk) ?? knowledgeReply(question, desk),
+    earlyRouteReply(question, desk) ??
+      countdownReply(question, desk) ??
+      knowledgeReply(question, desk),
     {
       say: majors.map(
         (major) => major?.caution && `关于${major.name}：${major.caution}`,

@@ -11,7 +11,6 @@ import { hasFigure } from "../understand/candidate";
 import { describeWishes } from "../wishes";
 import { type Desk, mergeReplies, type Reply } from "./desk";
 import { collegesCard } from "./lines";
-import { sideRemarks } from "./policy";
 import { ASK_FIGURE, ASK_PROVINCE, forEachPool, profileOf } from "./pools";
 import { type Entry, shortlist } from "./shortlist";
 import { caveats, describeStanding } from "./standing";
@@ -156,17 +155,22 @@ async function recommendIn(
   const notices = conditions
     ? report.notices.filter((notice) => !/^(no|few)Safe/.test(notice.kind))
     : report.notices;
+  const isPremiseShaky =
+    report.standing.slipDoubtful || report.standing.level === "vocational";
+  const { warnings, notes } = caveats(notices, candidate);
   return {
     say: [
+      isPremiseShaky && warnings.join(""),
       `${describeStanding(candidate, pool, report.standing)}，${kind}：`,
       ...list.say,
-    ],
-    notes: [
+      !isPremiseShaky && warnings.join(""),
       conditions !== "" &&
         lacksSafe &&
         "符合条件的院校里没有能算「保」的，请放宽条件，另找几所保底。",
+    ],
+    notes: [
       fields.length > 0 && "这里的冲稳保是按专业自己的录取线分的。",
-      ...caveats(notices, candidate),
+      ...notes,
     ],
     cards: list.cards,
     followUps: [
@@ -203,8 +207,7 @@ export async function answerRecommend(
       say: [`知道你的分数或位次，我就能把学校分成冲、稳、保三档。${noted}`],
       ...ASK_FIGURE,
     };
-  const reply = await forEachPool(candidate, desk, (pool) =>
+  return forEachPool(candidate, desk, (pool) =>
     recommendIn(pool, question, desk),
   );
-  return { ...reply, say: [...reply.say, ...sideRemarks(question, desk)] };
 }

@@ -10,7 +10,7 @@ import { inChinese as t } from "@/lib/i18n";
 
 import type { Question } from "../question";
 import { hasFigure } from "../understand/candidate";
-import { describeWishes, meetsWishes } from "../wishes";
+import { joinWishes, meetsWishes } from "../wishes";
 import { answerChance, judge } from "./chance";
 import { collegesOf, type Desk, mergeReplies, type Reply } from "./desk";
 import { collegesCard } from "./lines";
@@ -229,12 +229,10 @@ export async function answerReport(
   )
     return answerRecommend(question, desk);
 
-  const conditions = describeWishes({
+  const conditions = joinWishes({
     ...question.wishes,
     maxTuition: undefined,
-  })
-    .map(({ label }) => label)
-    .join("、");
+  });
   const entries = list.entries.filter(({ row }) =>
     meetsWishes(row.college, question.wishes, list.pool.provinceCode),
   );
@@ -248,7 +246,8 @@ export async function answerReport(
           cards: bandedReply(shownEntries(entries, {}), list.pool).cards,
         }
       : aboutList({ ...list, entries }, question)),
-    notes: caveats(question.aspect || isCount ? [] : list.report.notices, {}),
+    notes: caveats(question.aspect || isCount ? [] : list.report.notices, {})
+      .notes,
     followUps: [
       question.aspect !== "riskiest" && "哪个风险最大",
       question.aspect !== "order" && "这些学校怎么排顺序",

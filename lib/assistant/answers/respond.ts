@@ -1,10 +1,11 @@
 import compact from "lodash/compact";
 import groupBy from "lodash/groupBy";
+import isEqual from "lodash/isEqual";
 import uniq from "lodash/uniq";
+import uniqWith from "lodash/uniqWith";
 import without from "lodash/without";
 
 import { provinceOf } from "@/lib/admission/provinces";
-import { DATA_YEARS } from "@/lib/admission/years";
 import { inChinese } from "@/lib/i18n";
 
 import type { Answer, Card } from "../answer";
@@ -23,6 +24,7 @@ import {
 } from "./conversation";
 import { answerCutoff } from "./cutoff";
 import { type Desk, mergeReplies, type Reply } from "./desk";
+import { postscript, preface } from "./framing";
 import { answerMajor } from "./major";
 import {
   answerPolicy,
@@ -34,9 +36,6 @@ import { answerRank } from "./rank";
 import { answerRecommend } from "./recommend";
 import { answerReport } from "./report";
 import { listed } from "./wording";
-import { missingYearsNote } from "./years";
-import { clean } from "../understand/clean";
-import { readMood } from "../understand/mood";
 
 const ANSWERERS: Record<
   Intent,
@@ -67,7 +66,6 @@ const USES_FIGURE: readonly Intent[] = [
   "compare",
   "report",
 ];
-const LOOKS_UP_A_YEAR: readonly Intent[] = ["rank", "controlLine", "cutoff"];
 
 /** The nearest question that can be answered when this one lacks its subject. */
 function answerableIntent({ intent, colleges, fields }: Question): Intent {
@@ -165,42 +163,30 @@ function tidyCards(cards: readonly Card[]): Card[] {
     (twins) =>
       ({
         ...twins[0],
-        rows: twins.flatMap(({ rows }): unknown[] => rows),
+        rows: uniqWith(
+          twins.flatMap(({ rows }): unknown[] => rows),
+          isEqual,
+        ),
       }) as Card,
   );
 }
 
-async function mainReply(question: Question, desk: Desk): Promise<Reply> {
-  const { candidate, years, text } = question;
-  const intent = answerableIntent(question);
+async function mainReply(typed: Question, desk: Desk): Promise<Reply> {
+  const question = { ...typed, intent: answerableIntent(typed) };
+  const {
+    intent,
+    candidate: { lineGap },
+  } = question;
   const answer = async (asked: Question) =>
     refuseFigure(asked, desk) ?? ANSWERERS[intent](asked, desk);
-  const reply = await (candidate.lineGap && USES_FIGURE.includes(intent)
-    ? answerFromLineGap(question, candidate.lineGap, desk, answer)
+  const reply = await (lineGap && USES_FIGURE.includes(intent)
+    ? answerFromLineGap(question, lineGap, desk, answer)
     : answer(question));
-
-  // 今年位次2万，相当于24年多少分 asks nothing of this year.
-  const convertsRank =
-    intent === "rank" &&
-    candidate.rank !== undefined &&
-    years.some((year) => DATA_YEARS.includes(year));
-  const missingYears =
-    LOOKS_UP_A_YEAR.includes(intent) &&
-    !convertsRank &&
-    missingYearsNote(question, desk.context.today);
-  const isUpset = intent !== "distress" && readMood(clean(text)) === "distress";
-  return {
-    ...reply,
-    say: [
-      isUpset && "先别急，路比你现在想的多，我们一步一步看。",
-      missingYears,
-      ...reply.say,
-    ],
-    notes: [
-      ...(reply.notes ?? []),
-      isUpset && "心里一直很难受的话，可以拨打心理援助热线 12356。",
-    ],
-  };
+  return mergeReplies([
+    await preface(question, desk),
+    reply,
+    await postscript(question, desk),
+  ]);
 }
 
 export async function respond(question: Question, desk: Desk): Promise<Answer> {

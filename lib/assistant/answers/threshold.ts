@@ -6,7 +6,7 @@ import { LATEST_YEAR } from "@/lib/admission/years";
 
 import type { CollegeRow } from "../answer";
 import type { Question } from "../question";
-import { describeWishes } from "../wishes";
+import { joinWishes } from "../wishes";
 import type { Desk, Reply } from "./desk";
 import { CARD_ROWS, collegesCard } from "./lines";
 import { ASK_PROVINCE, forEachPool } from "./pools";
@@ -50,9 +50,7 @@ export async function answerThreshold(
   question: Question,
   desk: Desk,
 ): Promise<Reply> {
-  const kind = describeWishes(question.wishes)
-    .map(({ label }) => label)
-    .join("、");
+  const kind = joinWishes(question.wishes);
   const subject = `「${[kind && `${kind}院校`, listed(question.fields)].filter(Boolean).join("的") || "本科院校"}」`;
   if (!question.candidate.provinceCode)
     return {

@@ -44,7 +44,7 @@ export const scoreOf = ({ score, bound }: PastLine): string =>
 
 /** **612 分**（位次 16,980） */
 export function lineOf(line: PastLine): string {
-  return `**${scoreOf(line)}**${line.rank === null ? "" : `（位次 ${describeLineRank(t, line)}）`}`;
+  return `**${scoreOf(line)}**${line.rank === null ? "" : `（位次 ${describeLineRank(t, line)}）`.replace(" 前", "前")}`;
 }
 
 /** Lower is better known: 0 for 985, then 211, 双一流, other 本科 and 专科. */

@@ -15,11 +15,16 @@ export function yearsToShow({ years }: Question): number[] {
 
 /** Opens an answer whose year is not held, so that another year's figure is never taken for it. */
 export function missingYearsNote(
-  { years }: Question,
+  { years, intent, candidate }: Question,
   today: Date,
 ): string | undefined {
   const missing = years.filter((year) => !DATA_YEARS.includes(year));
-  if (missing.length === 0) return undefined;
+  // 今年位次2万，相当于24年多少分 asks nothing of this year.
+  const convertsRank =
+    intent === "rank" &&
+    candidate.rank !== undefined &&
+    missing.length < years.length;
+  if (missing.length === 0 || convertsRank) return undefined;
   // From June on, this year's figures may be out.
   const firstUnknown =
     comingExamYear(today) +

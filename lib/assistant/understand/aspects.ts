@@ -1,5 +1,5 @@
 import type { Aspect, Intent } from "../question";
-import { ASKS_LINE } from "./cues";
+import { ASKS_LINE, ASKS_PEERS } from "./cues";
 
 /** The first that matches wins. */
 type Aspects = readonly (readonly [Aspect, RegExp])[];
@@ -8,7 +8,7 @@ const OF_A_PROGRAMME: Aspects = [
   ["tuition", /学费|多少钱|收费|贵(吗|不|么)|费用/],
   [
     "subjects",
-    /选科|选考|科目要求|(要|必须|得|需要|用)(不要)?选|[没不未]选|不学(化学|T)|选(什么|啥|哪[些几]?)[门科]|T的?,?(能|可以|能不能)(报|学|读)?C?M/,
+    /选科|选考|科目要求|要求(化学|T)|(要|必须|得|需要|用)(不要)?选|[没不未]选|不学(化学|T)|选(什么|啥|哪[些几]?)[门科]|T的?,?(能|可以|能不能)(报|学|读)?C?M/,
   ],
 ];
 
@@ -47,7 +47,8 @@ const OF_A_MAJOR: Aspects = [
 ];
 
 const OF_LINES: Aspects = [
-  ["joint", /中外|合作办学|合办|国际班/],
+  ["peers", ASKS_PEERS],
+  ["joint", /中外|合作办学|合办|国际班|马来/],
   ["specialPlan", /专项/],
   ["early", /提前批|公费师范/],
   [
@@ -103,6 +104,7 @@ export const aspectCues = (intent: Intent): RegExp[] =>
   ASPECTS[intent]?.map(([, cue]) => cue) ?? [];
 
 export function readAspect(intent: Intent, shape: string): Aspect | undefined {
-  if (intent === "recommend" && /冲.*保|保.*冲/.test(shape)) return undefined;
+  if (intent === "recommend" && /冲.*[保稳]|[保稳].*冲/.test(shape))
+    return undefined;
   return ASPECTS[intent]?.find(([, cue]) => cue.test(shape))?.[0];
 }

@@ -55,6 +55,7 @@ export function readColleges(
     // A former name or a slip is answered, and the user is told which college that was taken to be.
     const isRespelt =
       /(大学|学院|学校)$/.test(term.text) &&
+      !meant?.parentId &&
       !nameKey(meant?.name ?? "").includes(term.text);
     if (!meant || term.options.length > 1 || term.isLoose || isRespelt) {
       const options = uniqBy(

@@ -6,8 +6,12 @@ const FIRST_CHOICES: Record<string, Term> = {
   历史: { kind: "track", track: "history" },
 };
 
+/** A college that is named only to be left out: 除了武大华科, 不是问郑大. */
+const SHUNNED =
+  /(除了|不想[去上报读]|不考虑|(^|[^要])不要|(^|[^去])不去|不是问|X[和跟]?)$/;
+
 const NAMES_A_MAJOR =
-  /^(专业(?!组)|系|师范|这个专业|就业|毕业|出来|前景|好就业|好找工作|考研)/;
+  /^(专业(?!组)|系|科学|师范|这个专业|就业|毕业|出来|前景|好就业|好找工作|考研)/;
 
 function readFirstChoice(
   { text, before, after }: Placed,
@@ -57,7 +61,12 @@ export function settleEverydayWords(words: readonly Word[]): Word[] {
   const settled = words.map((word) => ({ ...word }));
   settled.forEach((word, index) => {
     const { text, term } = word;
-    if (term?.kind === "track" && text.startsWith("理工")) {
+    if (
+      term?.kind === "college" &&
+      SHUNNED.test(around(settled, index).before)
+    ) {
+      word.term = { kind: "shunned", colleges: term.options };
+    } else if (term?.kind === "track" && text.startsWith("理工")) {
       const { before, after } = around(settled, index);
       if (/^的?(大学|院校|学校|高校|G|强)/.test(after) || before.includes("T"))
         word.term = undefined;

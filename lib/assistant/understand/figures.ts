@@ -38,6 +38,7 @@ function classify(
   value: number,
   { text, before, after }: Placed,
   wordBefore: string,
+  isMunicipal: boolean,
 ): Term | undefined {
   const hasPoints = /^(多|来|几)?分(?![数钟配])/.test(after);
   const isCalledRank =
@@ -119,7 +120,17 @@ function classify(
       /(全国|中国|世界|年级|班里?|班级|全校|学校|qs|软科)(排名|排)?[第前]?$/.test(
         before,
       );
-    return isIdiom || isOtherRanking || value < 1 || value > MAX_RANK
+    // A place in the city is one in the province only where the city is one.
+    const isLocalRanking =
+      /(全[市县]|[市县]里?(?=排))(排名|排)?[第前]?$/.test(before) &&
+      !isMunicipal;
+    const isDifference = /比[^,]*(高|低|多|少|差|靠前|靠后)了?$/.test(before);
+    return isIdiom ||
+      isOtherRanking ||
+      isLocalRanking ||
+      isDifference ||
+      value < 1 ||
+      value > MAX_RANK
       ? undefined
       : { kind: "rank", value: Math.round(value) };
   }
@@ -166,6 +177,9 @@ export function markFigures(words: readonly Word[], today: Date): Word[] {
     )
     .filter(({ text }) => text !== "");
 
+  const isMunicipal = words.some(({ text }) =>
+    /^(北京|上海|天津|重庆)市?$/.test(text),
+  );
   let textBefore = "";
   marked.forEach((word, index) => {
     const yearsAgo = word.text.endsWith("年")
@@ -175,7 +189,12 @@ export function markFigures(words: readonly Word[], today: Date): Word[] {
     if (yearsAgo !== undefined)
       word.term = { kind: "year", value: today.getFullYear() - yearsAgo };
     else if (value !== undefined)
-      word.term = classify(value, around(marked, index), textBefore);
+      word.term = classify(
+        value,
+        around(marked, index),
+        textBefore,
+        isMunicipal,
+      );
     textBefore += word.text;
   });
   return joinPlain(marked);

@@ -83,7 +83,12 @@ export function restoreSubject(
   shape: string,
   { colleges, fields }: Question,
 ): string | undefined {
-  if (shape.includes("C") || CONTROL_LINE.test(shape)) return undefined;
+  if (
+    shape.includes("C") ||
+    CONTROL_LINE.test(shape) ||
+    /(什么|啥)(是|叫|意思)/.test(shape)
+  )
+    return undefined;
   const pointsBack = PRONOUN.test(shape);
   const onlyAsks = (...cues: RegExp[]) =>
     anyOf(...cues).test(shape) &&

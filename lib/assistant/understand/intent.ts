@@ -8,6 +8,7 @@ import {
   ASKS_LINE,
   ASKS_LIST,
   ASKS_MEANING,
+  ASKS_PEERS,
   ASKS_RANK,
   ASKS_THRESHOLD,
   CONTROL_LINE,
@@ -43,10 +44,18 @@ function aboutColleges({ shape, hasList, knowsFigure }: Evidence): Intent {
 
   if (hasList && WHY_LISTED.test(shape) && !fact) return "report";
   if (
-    /中外|合作办学|专项|提前批|公费师范/.test(shape) &&
+    /中外|合作办学|马来|专项|提前批|公费师范/.test(shape) &&
     (asksLine || hasFigure(shape))
   )
     return "cutoff";
+  if (
+    ASKS_PEERS.test(shape) &&
+    count(shape, "C") === 1 &&
+    !hasFigure(shape) &&
+    /学校|大学|哪些/.test(shape)
+  )
+    return "cutoff";
+  if (/毕业证|学位证/.test(shape)) return "policy";
   if (
     count(shape, "C") > 1 &&
     ASKS_COMPARISON.test(shape) &&
@@ -54,7 +63,8 @@ function aboutColleges({ shape, hasList, knowsFigure }: Evidence): Intent {
   )
     return "compare";
   if (hasFigure(shape) || readLineGap(shape)) return "chance";
-  if (POLICY_TOPIC.test(shape)) return "policy";
+  if (POLICY_TOPIC.test(shape) && !(asksLine && /[试实]验班/.test(shape)))
+    return "policy";
   if (asksLine)
     return /我[^,]{0,6}(分|位次|成绩).*(能|够|差)|差(多少|几)分/.test(shape)
       ? "chance"
@@ -83,6 +93,7 @@ function aboutTheCandidate(evidence: Evidence): Intent {
 
   if (OTHER_ROUTE.test(shape)) return "policy";
   if (asksAdvice && !ASKS_THRESHOLD.test(shape)) return "recommend";
+  if (/为(什么|啥)/.test(shape) && !asksRank) return "policy";
   if (POLICY_TOPIC.test(shape) && knowledge !== "none") return "policy";
   if (/满分|总分(是|为)/.test(shape) && !asksRank && knowledge === "sure")
     return "policy";
@@ -134,7 +145,10 @@ function aboutMajors({ shape, knowsFigure }: Evidence): Intent {
     )
   )
     return "recommend";
-  return ASKS_LIST.test(shape) ? "collegeList" : "major";
+  return ASKS_LIST.test(shape) ||
+    /M.{0,4}[强好牛]的(学校|大学|院校|G)/.test(shape)
+    ? "collegeList"
+    : "major";
 }
 
 const KIND_OF_COLLEGE = /[PG]|公办|民办|师范|医学院|财经|省内/;
@@ -147,6 +161,33 @@ function aboutNothingNamed({ shape, knowledge }: Evidence): Intent {
   const asksAdvice = ASKS_ADVICE.test(shape) && !ASKS_THRESHOLD.test(shape);
   const namesAKind = KIND_OF_COLLEGE.test(shape);
 
+  if (
+    /(排名前|最好的|顶尖的?).{0,4}(大学|高校)|十大名校/.test(shape) &&
+    !asksAdvice
+  )
+    return "collegeList";
+  // With no province to look up, a sentence that says more than "give me figures" is about the rules.
+  const saysMore =
+    residue(
+      shape,
+      ASKS_ADVICE,
+      ASKS_LIST,
+      ASKS_LINE,
+      ASKS_RANK,
+      WISH,
+      /[本科一二段特控]+线|成绩|[几个所给帮过能上]/,
+    ).length > 3;
+  if (
+    OTHER_ROUTE.test(shape) ||
+    /(多少|几)个(志愿|专业)?组|[超差高离].*几分|组合/.test(shape) ||
+    (knowledge === "sure" && saysMore && !shape.includes("P"))
+  )
+    return "policy";
+  if (
+    /^P的?(G|公办|民办|师范|医学院|财经)/.test(shape) &&
+    residue(shape, WISH) === ""
+  )
+    return "collegeList";
   if (readLineGap(shape))
     return /P|\d/.test(shape) &&
       !asksMeaning &&
@@ -188,8 +229,6 @@ function aboutNothingNamed({ shape, knowledge }: Evidence): Intent {
     !/还是|[和跟与].*哪个|志愿/.test(shape)
   )
     return "collegeList";
-  if (/(排名前|最好的|顶尖的?).{0,4}(大学|高校)|十大名校/.test(shape))
-    return "collegeList";
   if (
     /(我|孩子|[PT]).*(位次|排名|名次|排多少|排第几|一分一段)/.test(shape) &&
     !asksMeaning &&
@@ -199,7 +238,7 @@ function aboutNothingNamed({ shape, knowledge }: Evidence): Intent {
   // 河南理科 or 想去北京 is the start of a request for colleges.
   if (
     /[PT]|想|只|不/.test(shape) &&
-    !/吗|有/.test(shape) &&
+    !/吗|有|样|学费/.test(shape) &&
     residue(shape, WISH) === ""
   )
     return "recommend";
@@ -210,7 +249,7 @@ function aboutNothingNamed({ shape, knowledge }: Evidence): Intent {
 export function readIntent(evidence: Evidence): Intent {
   const { shape, hasList, knowledge } = evidence;
   const isOurs =
-    /高考|志愿|专业|录取|招生|分数线|位次|体检|[PT],?[SR]|[学读]M|C.*(多少分|能[上进])/.test(
+    /高考|志愿|专业|录取|招生|分数线|位次|体检|[PT],?[SR]|^M|[学读]M|C.*(多少分|能[上进])/.test(
       shape,
     ) || POLICY_TOPIC.test(shape);
   if (OTHER_TOPIC.test(shape) && !isOurs) return "offTopic";
@@ -223,6 +262,7 @@ export function readIntent(evidence: Evidence): Intent {
     !/意思|什么是|怎么算/.test(shape)
   )
     return "report";
+  if (OTHER_ROUTE.test(shape) && !/M.*要/.test(shape)) return "policy";
   if (
     POLICY_TOPIC.test(shape) &&
     (knowledge === "sure" || !shape.includes("M"))

@@ -9,7 +9,7 @@ import type { Places } from "./places";
 import { shapeOf, termsOf, type Word } from "./words";
 
 const REFUSED =
-  /(不太?(想|要|愿意?|打算|考虑|喜欢|接受|看)(学|读|当|做|报|上|去|选)?|不[学读当做报上去]?|别[学报]|除了|排除|讨厌|[读上]不起)$/;
+  /(不太?(想|要|愿意?|打算|考虑|喜欢|接受|希望|舍得|看)?|别|除了|排除|讨厌|[读上]不起)(让?(孩子|[他她娃])?)([学读当做报上去选到跑留]|[留待呆]?在)?$/;
 const REFUSED_AFTER = /^的?(就算了|不要|不考虑|不去|除外|以外|[读上]不起|太贵)/;
 
 const CAREER = /^([当做进去]|考[公电]|国家电网|程序员|码农)/;
@@ -38,7 +38,10 @@ function stanceOn(
 function readHome(shape: string): Wishes["home"] {
   if (/省内省?外|省[内外](也|都)(行|可以)|出省也(行|可以)|出不出省/.test(shape))
     return undefined;
-  const away = stanceOn(shape, /出省|省外|外省|外地|离家太?远|跑太远|走远/);
+  const away = stanceOn(
+    shape,
+    /出[省岛疆]|省外|外省|外地|内地|离家太?远|跑太远|走远/,
+  );
   const near = stanceOn(
     shape.replace(/P省?内/g, "P"),
     /省内|本省|本地|离家近|家门口|区内|留省/,
@@ -111,6 +114,10 @@ export function readWishes(words: readonly Word[], places: Places): Wishes {
     avoidedPlaces: places.avoided,
     home: readHome(shape),
     tags: uniq(tags.map(({ tag }) => tag)),
+    isNonElite:
+      stanceOn(shape, /双非|二本(?!线)/) === "wanted" && tags.length === 0
+        ? true
+        : undefined,
     types: typesThatAre("wanted"),
     avoidedTypes: typesThatAre("refused"),
     ownership: readOwnership(shape),
@@ -118,6 +125,9 @@ export function readWishes(words: readonly Word[], places: Places): Wishes {
     maxTuition:
       termsOf(words, "fee")[0]?.value ??
       (isThrifty ? Number(COST_TIERS.low) : undefined),
+    avoidedColleges: termsOf(words, "shunned").flatMap(({ colleges }) =>
+      colleges.map(({ id, name }) => ({ id, name })),
+    ),
     avoidedFields: readFields(words).refused,
   };
   return pickBy(wishes, (wish) =>

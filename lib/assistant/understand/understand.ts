@@ -3,6 +3,7 @@ import uniq from "lodash/uniq";
 import { CONFIDENT, type QaSearch } from "@/lib/knowledge/qa-search";
 
 import type { Context } from "../context";
+import { searchBothWays } from "../knowledge";
 import type { Intent, Question } from "../question";
 import { readAspect } from "./aspects";
 import { completeCandidate, hasFigure, readCandidate } from "./candidate";
@@ -27,7 +28,7 @@ import { residue } from "./residue";
 import { segment } from "./segment";
 import { readFields, readWishes } from "./stated-wishes";
 import { markUnlistedNames } from "./unlisted-names";
-import { shapeOf, termsOf, type Word } from "./words";
+import { gistOf, shapeOf, termsOf, type Word } from "./words";
 
 const ASIDES: readonly Intent[] = [
   "crisis",
@@ -46,7 +47,7 @@ function readWords(text: string, lexicon: Lexicon, today: Date): Word[] {
 }
 
 function readPurpose(
-  text: string,
+  { text, gist }: Pick<Question, "text" | "gist">,
   shape: string,
   { previous, profile, report }: Context,
   searchQa: QaSearch,
@@ -62,7 +63,7 @@ function readPurpose(
   if (continued) return { intent: continued, leaning: "amends" };
 
   const restored = previous && restoreSubject(shape, previous);
-  const [match] = searchQa(text, { limit: 1 });
+  const [match] = searchBothWays(searchQa, { text, gist });
   const knowledge = match
     ? match.confidence >= CONFIDENT
       ? "sure"
@@ -82,8 +83,8 @@ function readPurpose(
     intent === "offTopic" ||
     (intent === "policy" &&
       !(
-        knowledge === "sure" &&
-        (POLICY_TOPIC.test(shape) || /滑档|志愿|专业/.test(shape))
+        knowledge !== "none" &&
+        (POLICY_TOPIC.test(shape) || /滑档|志愿|专业|录取/.test(shape))
       ));
   if (mood === "distress" && asksNothing) return { intent: mood };
   return {
@@ -112,7 +113,13 @@ export function understand(
     context.today,
   );
   const shape = shapeOf(words);
-  const { intent, leaning } = readPurpose(text, shape, context, searchQa);
+  const gist = POLICY_TOPIC.test(shape) ? gistOf(words) : undefined;
+  const { intent, leaning } = readPurpose(
+    { text, gist },
+    shape,
+    context,
+    searchQa,
+  );
   if (ASIDES.includes(intent)) {
     const candidate = completeCandidate({}, intent, false, context);
     return {
@@ -148,6 +155,7 @@ export function understand(
 
   const question: Question = {
     text,
+    gist,
     intent,
     aspect:
       readAspect(intent, shape) ?? (asksSomethingElse ? "notHeld" : undefined),

@@ -1,11 +1,12 @@
 import { isInOrder } from "@/lib/search/abbreviation";
+import { nameKey } from "@/lib/search/name-key";
 
 import { fieldTerm, type Lexicon } from "./lexicon";
-import { joinPlain, type Term, type Word } from "./words";
+import { around, joinPlain, type Term, type Word } from "./words";
 
 /** Where a name may end: on the usual last word, or just before something that is asked of a college. */
 const NAME_END =
-  /大学|学院|专科学校|.(?=,?(?:的?(?:多少分|分数|录取|投档|最低|怎么样|咋样|好不好|好吗|稳[吗不]|有戏|有希望|是公办)|在..(?:多少|的|录|要)))|[大院专职工医师](?=[,吗么和跟]|还是|$)/g;
+  /大学|学院|专科学校|职[院大]|[医师电]专|.(?=,?(?:的?(?:多少分|分数|录取|投档|最低|怎么样|咋样|好不好|好吗|稳[吗不]|有戏|有希望|是公办)|在..(?:多少|的|录|要)))|[大院专职工医师](?=[,吗么和跟]|还是|$)/g;
 const FULL_ENDING = /(大学|学院|专科学校)$/;
 const LONGEST_NAME = 16;
 /** Few real questions hold more names than this, and each guess reads the whole list. */
@@ -17,7 +18,7 @@ const OUTSIDE_A_NAME =
 
 /** Words that describe a kind of college: 师范类大学 names none. */
 const DESCRIPTION =
-  /(重点|名牌|一流|普通|本科|专科|大专|高职|[一二三]本|公办|民办|独立|省内|省外|本省|外省|本地|外地|国内|国外|全国|中国|综合|野鸡|虚假|正规|合作|合办|双非|末流|顶尖|知名|理想|目标|很多|多少|其他|一般|部属|省属|二级|周边|附近|地区|港澳|香港|澳门|考试院|[类性型])$|^(师范|医科?|理工|工科|财经|政法|农业|职业|技术|职业技术|艺术|体育|警察|警官|军医|公安|军事|民族|音乐|美术|中医药?|外国语|开放|成人|交通|科技|电力|邮电)$/;
+  /(重点|名牌|一流|普通|本科|专科|大专|高职|[一二三]本|公办|民办|独立|省内|省外|本省|外省|本地|外地|国内|国外|全国|中国|综合|野鸡|虚假|正规|合作|合办|双非|末流|顶尖|知名|理想|目标|很多|多少|其他|一般|部属|省属|二级|周边|附近|地区|港澳|香港|澳门|考试院|母体|[类性型])$|^(师范|医科?|理工|工科|财经|政法|农业|职业|技术|职业技术|艺术|体育|警察|警官|军医|公安|军事|民族|音乐|美术|中医药?|外国语|开放|成人|交通|科技|电力|邮电)$/;
 
 /** Each word with where it starts and ends. */
 function locate(words: readonly Word[]) {
@@ -107,30 +108,45 @@ function markAcronyms(
     const isMajor =
       majors.length > 0 &&
       new RegExp(
-        `[学读]${text}|${text}(专业|方向|就业|和|还是|哪个|多少分)`,
+        `[学读]${text}|${text}(专业|方向|就业|和|还是|哪个|多少分)|^的?${text},`,
       ).test(word.text);
     return isMajor ? { text, term: fieldTerm(text, majors) } : { text };
   });
 }
 
-/** 山大威海和本部 names the parent too. */
-function markParent(words: readonly Word[], { colleges }: Lexicon): Word[] {
-  const [parentId] = words.flatMap(({ term }) =>
-    term?.kind === "college" ? (term.options[0]?.parentId ?? []) : [],
+/** The second name in 山大威海和本部 and in 华电北京和保定 is a campus of the first. */
+function markCampuses(
+  words: readonly Word[],
+  { colleges, collegeSearch }: Lexicon,
+): Word[] {
+  const [first] = words.flatMap(({ term }) =>
+    term?.kind === "college" ? term.options : [],
   );
-  const options = colleges.filter(({ id }) => id === parentId);
-  if (options.length === 0) return [...words];
-  return words.flatMap((word) =>
-    word.term
-      ? word
-      : word.text
-          .split(/(本部)/)
-          .map((text): Word =>
-            text === "本部"
-              ? { text, term: { kind: "college", options } }
-              : { text },
-          ),
+  const parent = first?.parentId
+    ? colleges.find(({ id }) => id === first.parentId)
+    : first;
+  if (!parent) return [...words];
+  const parted = words.flatMap((word): Word[] =>
+    word.term ? [word] : word.text.split(/(本部)/).map((text) => ({ text })),
   );
+  return parted.map((word, index) => {
+    if (
+      !/C(本部|校区)?(和|跟|与|还是|比|vs)$/.test(
+        around(parted, index).before,
+      ) ||
+      word.text === ""
+    )
+      return word;
+    const options =
+      word.text === "本部"
+        ? [parent]
+        : collegeSearch.names.get(
+            nameKey(parent.name.replace(/（.*/, "") + word.text),
+          );
+    return options
+      ? { text: word.text, term: { kind: "college", options } }
+      : word;
+  });
 }
 
 /**
@@ -177,7 +193,7 @@ export function markUnlistedNames(
       marked = overwrite(marked, end - name.length, end, term);
   }
   return joinPlain(
-    markParent(marked, lexicon).flatMap((word) =>
+    markCampuses(marked, lexicon).flatMap((word) =>
       word.term ? [word] : markAcronyms(word, lexicon),
     ),
   );

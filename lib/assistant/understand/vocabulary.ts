@@ -31,12 +31,16 @@ export const COLLEGE_GROUPS: Table<string> = {
     "北京师范大学 华东师范大学 华中师范大学 东北师范大学 陕西师范大学 西南大学",
 };
 
-/** Names that the college search leaves out because they are also places, but that mean the college in a question. */
+/** Words that mean a college in a question though they are not its name: places, and medical schools that admit under it. */
 export const BARE_NAMES: Table<string> = {
-  中南: "中南大学",
+  "中南 湘雅 湘雅医学院": "中南大学",
   东南: "东南大学",
-  中山: "中山大学",
+  "中山 中山医 中山医学院": "中山大学",
   燕山: "燕山大学",
+  "华西 华西医学院 华西医大": "四川大学",
+  "同济医学院 华科同济 华科同济医学院": "华中科技大学",
+  齐鲁医学院: "山东大学",
+  "白求恩医学院 白求恩医学部": "吉林大学",
 };
 
 /** Broad fields and careers: a name, then the catalogue codes that lead there. */
@@ -47,13 +51,14 @@ export const BROAD_FIELDS: Table<string> = {
   "经管 经管类 商科 经济管理": "经济管理 02 1202",
   "当律师 做律师 当法官 学法 读法": "法学 030101K",
   "程序员 码农 学编程 写代码 进大厂 互联网": "计算机类 0809",
-  "进电网 国家电网 进国网 去电网 考电网": "电气类 0806",
+  "电力 进电网 国家电网 进国网 去电网 考电网": "电气类 0806",
   "当护士 做护士": "护理学类 1011",
   "进银行 去银行": "金融学类 0203",
   "考公 考公务员 当公务员 进体制":
     "考公岗位较多的专业 030101K 050101 120203K 080901 020201K",
   "小语种 外语类 学外语": "外国语言文学类 0502",
   "电子类 学电子": "电子信息类 0807",
+  大气: "大气科学 070601",
   半导体: "半导体 080704 080710T",
   生化环材: "生化环材 071001 070301 082502 080401",
   "学汽车 汽车类 造车": "车辆工程 080207",
@@ -128,7 +133,7 @@ export const ORDINARY_WORDS = `
   省内 国内 组内 校内 以内 本科 专科 预科 单科 选科 学科 本人 个人 家人 成人 题量 数量 质量 高中 初中 其中 集中 当中
   外省 外地 外语 外面 医学院 医科大学 医药 医院 师范 财经 政法 中外 中外合作 公办 工作 工资 电网 体育 体检 音乐学院 中等
   学费 学校 学生 学历 办法 想法 说法 方法 重新 更新 最新 完成 变成 改成 换成 几成 普通 交通 严重 看重 侧重 注重 今天 明天
-  东南沿海 东南亚 中南地区 中山人 医学生 出国 全国 中国 农村 海外 马上 以上 网上 线上 加上 比较 国家 地方 华侨生 分数 招生 考生 女生 男生`;
+  二选一 三选一 东南沿海 东南亚 中南地区 中山人 医学生 美术生 音乐生 小语种考生 出国 全国 中国 农村 海外 马上 以上 网上 线上 加上 比较 国家 地方 华侨生 分数 招生 考生 女生 男生`;
 
 /** Short names that lose a tie with an ordinary word: 上大学 is not about 上大, while 武大学医 is about 武大. */
 export const YIELDING_NAME = /^[上中内科大新成常量公法药贵通天重国集长广海]/;

@@ -13,6 +13,7 @@ export type Term =
       isGuess?: boolean;
     }
   | { kind: "group"; members: readonly College[] }
+  | { kind: "shunned"; colleges: readonly College[] }
   | { kind: "field"; field: Field }
   | { kind: "place"; place: Place }
   | { kind: "track"; track?: Track; subjects?: Subject[] }
@@ -32,6 +33,7 @@ export interface Word {
 const MARKS: Record<Term["kind"], string> = {
   college: "C",
   group: "C",
+  shunned: "X",
   field: "M",
   place: "P",
   track: "T",
@@ -47,6 +49,14 @@ export function shapeOf(words: readonly Word[]): string {
   return words
     .map(({ text, term }) => (term ? MARKS[term.kind] : text))
     .join("");
+}
+
+/** 武大转专业到计算机难吗 as a general question. Undefined when it is one already. */
+export function gistOf(words: readonly Word[]): string | undefined {
+  const general = words.filter((word) => !/[CMSR]/.test(shapeOf([word])));
+  return general.length < words.length
+    ? general.map(({ text }) => text).join("")
+    : undefined;
 }
 
 /** A word with the shape of the sentence on either side of it. */
