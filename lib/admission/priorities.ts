@@ -30,8 +30,8 @@ const REGION_GROUPS = {
   northwest: ["61", "62", "63", "64", "65"],
 };
 
-export type RegionGroupId = "home" | keyof typeof REGION_GROUPS;
-export const REGION_GROUP_IDS = [
+type RegionGroupId = "home" | keyof typeof REGION_GROUPS;
+const REGION_GROUP_IDS = [
   "home",
   ...Object.keys(REGION_GROUPS),
 ] as RegionGroupId[];

@@ -36,6 +36,7 @@ test.each([
     /^priorities.0.weight/,
   ],
   ["report", { priorities: [{ key: "region:火星" }] }, /^priorities:.*火星/],
+  ["report", { priorities: [{ key: "field:99" }] }, /^priorities:.*99/],
   ["report", { priorities: [{ key: "constructor" }] }, /^priorities:/],
   ["report", { province: "河".repeat(30_000) }, /over 20000/],
 ])("a bad %s request names its cause (%#)", async (op, fields, cause) => {

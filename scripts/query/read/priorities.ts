@@ -3,6 +3,7 @@ import { z } from "zod";
 
 import type { Sql } from "@/db/database";
 import { listMajors } from "@/db/reference/majors";
+import { isCatalogueCode } from "@/lib/admission/fields";
 import {
   COST_TIERS,
   describeChoice,
@@ -49,7 +50,13 @@ const OTHER_NAMES: Record<PriorityKey, Record<string, string | string[]>> = {
   },
   tag: { "985工程": "985", "211工程": "211" },
   type: { 工科: "engineering", 医学: "medical", 医科: "medical" },
-  field: { 法律: "law", 师范: "education", 金融: "0203", 经济: "economics" },
+  field: {
+    计算机: "0809",
+    法律: "law",
+    师范: "education",
+    金融: "0203",
+    经济: "economics",
+  },
   cost: {
     ...COST_TIERS,
     mid: COST_TIERS.medium,
@@ -79,6 +86,11 @@ const majorSearch = memoize(async (db: Sql) =>
 
 async function findInCatalogue(db: Sql, name: string): Promise<string[]> {
   const majors = await catalogue(db);
+  if (
+    isCatalogueCode(name) &&
+    majors.some((major) => major.code.startsWith(name))
+  )
+    return [name];
   const code =
     majors.find((major) => major.discipline === name)?.disciplineCode ??
     majors.find((major) => major.name === name)?.code ??
@@ -95,6 +107,8 @@ async function findValues(
   key: PriorityKey,
   name: string,
 ): Promise<string[]> {
+  if (key === "field" && isCatalogueCode(name))
+    return findInCatalogue(db, name);
   if (isChoice(key, name)) return [name];
   const named = choicesByName(key).get(
     name.replace(/类?(院校|高校|地区)?$/, ""),
