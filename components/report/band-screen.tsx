@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { router, useLocalSearchParams } from "expo-router";
 import sortBy from "lodash/sortBy";
 import { useState } from "react";
@@ -9,6 +8,7 @@ import { Page } from "@/components/layout/page";
 import { Card } from "@/components/ui/card";
 import { Chip } from "@/components/ui/chip";
 import { Icon } from "@/components/ui/icon";
+import { LongList } from "@/components/ui/long-list";
 import { Segments } from "@/components/ui/segments";
 import { EmptyState, Loaded } from "@/components/ui/states";
 import { Text } from "@/components/ui/text";
@@ -130,7 +130,7 @@ export function BandScreen({ record, lock }: OpenReport) {
     >
       <Loaded query={admissions}>
         {() => (
-          <FlashList
+          <LongList
             key={`${band}-${bestMatchFirst}`}
             data={listed}
             keyExtractor={(item) => item.college.id}

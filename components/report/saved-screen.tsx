@@ -1,8 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 
 import { Page } from "@/components/layout/page";
 import { Card } from "@/components/ui/card";
+import { LongList } from "@/components/ui/long-list";
 import { EmptyState, Loaded } from "@/components/ui/states";
 import { useSavedReports } from "@/hooks/use-reports";
 
@@ -15,7 +15,7 @@ export function SavedScreen() {
     <Page scroll={false} title={t("decide.saved.title")}>
       <Loaded query={reports}>
         {(summaries) => (
-          <FlashList
+          <LongList
             data={summaries}
             keyExtractor={({ id }) => id}
             contentContainerStyle={{ padding: 16 }}
