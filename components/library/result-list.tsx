@@ -1,6 +1,8 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useEffect, useRef, useState } from "react";
 import { Platform, View } from "react-native";
+
+import { LongList } from "@/components/ui/long-list";
 
 interface ResultListProps<Item> {
   items: readonly Item[];
@@ -34,7 +36,7 @@ export function ResultList<Item>({
 
   return (
     <View className="flex-1 bg-bar">
-      <FlashList
+      <LongList
         ref={list}
         data={items}
         renderItem={({ item }) => renderItem(item)}

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,6 +9,7 @@ import { BandBasis } from "@/components/library/band-basis";
 import { OutcomePill } from "@/components/library/outcome-pill";
 import { ProfilePrompt } from "@/components/library/profile-prompt";
 import { Card } from "@/components/ui/card";
+import { LongList } from "@/components/ui/long-list";
 import { Section } from "@/components/ui/section";
 import { Segments } from "@/components/ui/segments";
 import { EmptyState, Loaded } from "@/components/ui/states";
@@ -124,7 +124,7 @@ function MajorPage({ major }: { major: MajorDetail }) {
   );
 
   return (
-    <FlashList
+    <LongList
       data={listed}
       contentContainerStyle={LIST_PADDING}
       maintainVisibleContentPosition={FOLLOW_NO_ROW}

@@ -1,14 +1,7 @@
 import { expect, openApp, openAppOffline, test } from "./support/app";
 import { runFlow } from "./support/flow";
+import { button, heading, sheet, shown } from "./support/locators";
 import { needsRealData } from "./support/real-data";
-
-const button = (scope, name) =>
-  scope.getByRole("button", { name, exact: true });
-const heading = (page, name) =>
-  page.getByRole("heading", { name, exact: true });
-const shown = (page, testId) =>
-  page.getByTestId(testId).filter({ visible: true });
-const sheet = (page) => page.getByRole("dialog");
 
 test.beforeEach(needsRealData);
 
@@ -41,6 +34,13 @@ test("acceptance 5: 985 and one province list only colleges with both, and clear
   await expect(page.getByText("没有找到这所院校")).toBeVisible();
   await button(page, "清空").click();
   await expect(count).toHaveText(everyCollege);
+
+  // A covered list measures every row as 0 high, which must not make it draw them all.
+  await button(page, /^清华大学/).click();
+  await expect(heading(page, "院校简介")).toBeVisible();
+  await button(page, "返回").click();
+  await expect(button(page, /^清华大学/)).toBeVisible();
+  expect(await page.getByTestId("college-row").count()).toBeLessThan(50);
 });
 
 test("acceptance 6: a fifth college is blocked with a message, and the four are compared", async ({

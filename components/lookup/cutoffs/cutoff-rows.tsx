@@ -114,8 +114,8 @@ export function CutoffRowView({ row, nearRank, onPress }: CutoffRowViewProps) {
             college.ownership !== "public" &&
               t(`terms.ownership.${college.ownership}`),
             placeOf(college),
-            latest?.batch,
           )}
+          {latest?.batch && `\n${latest.batch}`}
         </Text>
         {admissionType !== "ordinary" && (
           <Pill
