@@ -91,7 +91,7 @@ test("the cut-off table starts from the profile, and sorts, filters and searches
   await expect(sheet(page)).toBeHidden();
   await page.getByRole("textbox", { name: /校名/ }).fill("深大");
   await button(page, "查看全部招生类型").click();
-  await expect(rows).toHaveText([/^深圳大学/, /^深圳大学.*中外合作/]);
+  await expect(rows).toHaveText([/^深圳大学/, /^深圳大学.*中外合作/s]);
 
   await rows.last().click();
   await expect(sheet(page)).toContainText("学费通常高得多");
