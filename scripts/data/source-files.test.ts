@@ -13,7 +13,12 @@ import { scratchDir } from "@/test/support/data-fixtures";
 import { buildReference } from "./build";
 import { fingerprintOf, readSidecar, saveReference } from "./output";
 import { DATA_PINS } from "./pins";
-import { locateSources, NoSourcesError, sourcePath } from "./source-files";
+import {
+  locateSources,
+  NoSourcesError,
+  sourcePath,
+  sourcePlaces,
+} from "./source-files";
 
 const CONTENT = "年份,分数\n2024,600\n";
 const PIN = {
@@ -57,6 +62,19 @@ describe("a pinned file", () => {
     const mirrored = putIn(places.mirrorDir, PIN, CONTENT);
     expect(await sourcePath(PIN, places)).toBe(mirrored);
     expect(places.requests).toEqual([]);
+  });
+
+  it("comes from SOURCES_URL when SOURCES_DIR does not exist", async () => {
+    const { baseUrl, cacheDir, mirrorDir, requests } = await placesWith(serve);
+    vi.stubEnv("SOURCES_URL", baseUrl).stubEnv(
+      "SOURCES_DIR",
+      path.join(mirrorDir, "absent"),
+    );
+    onTestFinished(() => void vi.unstubAllEnvs());
+    const places = { ...sourcePlaces(), cacheDir };
+    expect(places.baseUrl).toBe(baseUrl);
+    await sourcePath(PIN, places);
+    expect(requests).toHaveLength(1);
   });
 
   it("is downloaded once, over a damaged copy in the cache", async () => {
