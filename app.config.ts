@@ -41,6 +41,9 @@ const config: ExpoConfig = {
     buildNumber: String(BUILD),
     config: { usesNonExemptEncryption: false },
     infoPlist: {
+      // The share sheet's "Save Image" needs this, and can end an app that lacks it.
+      NSPhotoLibraryAddUsageDescription:
+        "用于把你分享的志愿报告图片保存到相册。",
       NSAppTransportSecurity: {
         NSAllowsArbitraryLoads: false,
         NSAllowsLocalNetworking: true,

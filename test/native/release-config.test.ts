@@ -58,10 +58,14 @@ test("Android asks only for the permissions that the privacy policy names", () =
   );
 });
 
-test("iOS asks for nothing but what the dev client strips from a release, and needs HTTPS", () => {
+test("iOS asks only to add photos, and needs HTTPS", () => {
   expect(
     Object.keys(infoPlist).filter((key) => key.endsWith("UsageDescription")),
-  ).toEqual(["NSLocalNetworkUsageDescription"]);
+  ).toEqual([
+    "NSPhotoLibraryAddUsageDescription",
+    "NSLocalNetworkUsageDescription",
+  ]);
+  // The dev client strips its own text from a release build.
   expect(infoPlist.NSLocalNetworkUsageDescription).toContain(
     "Expo Dev Launcher",
   );
