@@ -47,7 +47,11 @@ export function usePlayback(uri: string) {
   // The player's own time events cannot be used: in a browser they go on after the screen has closed.
   useEffect(() => {
     if (!isPlaying) return;
-    const timer = setInterval(() => setPosition(player.currentTime), TICK_MS);
+    const timer = setInterval(() => {
+      setPosition(player.currentTime);
+      // On a phone a cached file can be ready before the listener above is attached.
+      setDuration(player.duration);
+    }, TICK_MS);
     return () => clearInterval(timer);
   }, [player, isPlaying]);
 
