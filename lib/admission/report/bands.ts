@@ -13,5 +13,5 @@ export function bandOfRatio(ratio: number): Band | null {
 }
 
 export function isRiskier(band: Band, than: Band): boolean {
-  return BAND_EDGES[band] > BAND_EDGES[than];
+  return band !== than && BAND_EDGES[band] > BAND_EDGES[than];
 }

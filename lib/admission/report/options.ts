@@ -23,6 +23,8 @@ export interface Option {
   /** Null when there is no rank to reason from. */
   history: History | null;
   outlook: Outlook | null;
+  /** The open major with the lowest ranked lines. */
+  easiest: OfferedMajor | null;
   restriction: Restriction | null;
   /** Its rank more than doubled between years, which even a change of tracks does not explain. */
   isErratic: boolean;
@@ -57,6 +59,7 @@ function lowestIn(year: number, majors: readonly OfferedMajor[]) {
 }
 
 function lineSetters(majors: OfferedMajor[]): OfferedMajor[] {
+  if (!majors.some((major) => major.admitsApart)) return majors;
   const usual = majors.filter((major) => !major.admitsApart);
   return usual.length > 0 ? usual : majors;
 }
@@ -68,13 +71,14 @@ type Forecast = (history: History) => Outlook;
 
 function toOption(
   { college, majors, lines }: Offer,
-  setters: OfferedMajor[],
+  open: OfferedMajor[],
   forecast: Forecast,
   standIn: OfferedMajor | null,
 ): Option | null {
   const newest = newestCounted(lines);
   if (!newest) return null;
   const refRank = referenceRank(lines);
+  const setters = lineSetters(open);
   const history =
     refRank === null
       ? null
@@ -95,6 +99,7 @@ function toOption(
     refRank,
     history,
     outlook: history && forecast(history),
+    easiest: open.findLast((major) => major.refRank !== null) ?? null,
     restriction: restrictionOf(college),
     isErratic: lines.some((line) => differTwofold(line.rank, newest.rank)),
     standIn,
@@ -107,16 +112,17 @@ function narrow(
   isOpen: OpenTest,
   forecast: Forecast,
 ): Option | null {
-  const open = lineSetters(majors.filter(isOpen));
+  const open = majors.filter(isOpen);
   if (open.length === 0) return null;
 
-  const all = lineSetters(majors);
+  const setters = lineSetters(majors);
+  const openSetters = lineSetters(open);
   let standIn: OfferedMajor | null = null;
   let isRaised = false;
   const lines = ownLines.map((line) => {
     if (!line.counted) return line;
-    const lowest = lowestIn(line.year, all);
-    const lowestOpen = lowestIn(line.year, open);
+    const lowest = lowestIn(line.year, setters);
+    const lowestOpen = lowestIn(line.year, openSetters);
     const holds = lowest
       ? lowestOpen &&
         lowestOpen.line.score <= Math.max(line.score, lowest.line.score)
@@ -131,11 +137,12 @@ function narrow(
 }
 
 /** The majors that a college's lines and outlook rest on. While these are open, its other majors change neither. */
-function lowestMajors({ majors, lines }: Option): OfferedMajor[] {
+function lowestMajors({ majors, lines, easiest }: Option): OfferedMajor[] {
   const setters = lineSetters(majors);
-  return setters
-    .slice(-2)
-    .concat(lines.flatMap((line) => lowestIn(line.year, setters)?.major ?? []));
+  return setters.slice(-2).concat(
+    easiest ?? [],
+    lines.flatMap((line) => lowestIn(line.year, setters)?.major ?? []),
+  );
 }
 
 export function prepareOptions(
@@ -143,7 +150,7 @@ export function prepareOptions(
   forecast: Forecast,
 ): (subjects: readonly Subject[]) => Option[] {
   const unrestricted = offers
-    .map((offer) => toOption(offer, lineSetters(offer.majors), forecast, null))
+    .map((offer) => toOption(offer, offer.majors, forecast, null))
     .filter((option) => option !== null)
     .sort(bySelectivity);
 

@@ -4,7 +4,7 @@ import { BAND_CAP, isRiskier, type Band } from "./bands";
 import type { Candidate } from "./candidate";
 import type { Option } from "./options";
 import { chanceAt } from "./outlook";
-import { easiestMajorBand, ratioOf } from "./placing";
+import { bandOf, ratioOf } from "./placing";
 import { matchScoreOf } from "./wishes";
 
 /** A stretch of a band's ratios, from `from` up to the rung before it, and how many of the ten it gets. */
@@ -70,7 +70,7 @@ function toContender(
   const ratio = ratioOf(candidate, option) ?? 1;
   // The odds of a rank that is right: doubt about an estimate is the same for every college.
   const odds = option.outlook ? chanceAt(option.outlook, ratio) : 0;
-  const majorBand = easiestMajorBand(candidate, option);
+  const majorBand = option.easiest && bandOf(candidate, option.easiest);
   const hasMajor = majorBand !== null && !isRiskier(majorBand, band);
   return {
     option,
@@ -87,32 +87,36 @@ function toContender(
 const bestFirst = (a: Contender, b: Contender) =>
   b.match - a.match || b.merit - a.merit;
 
-const hasRoom = (rung?: Rung) => (rung && rung.places > 0 ? 1 : 0);
+/** Keeps the ten best in order, which is far cheaper than sorting hundreds. */
+function keepIfAmongBest(best: Contender[], contender: Contender) {
+  const tenth = best[BAND_CAP - 1];
+  if (tenth && bestFirst(tenth, contender) <= 0) return;
+  const place = best.findIndex((kept) => bestFirst(contender, kept) < 0);
+  best.splice(place === -1 ? best.length : place, 0, contender);
+  if (tenth) best.pop();
+}
 
 /** Better matches always come first. Among equal ones, the places are spread over the rungs. */
 function climb(contenders: Contender[], ladder: Rung[]): Contender[] {
-  const rungs = ladder.map((rung) => ({ ...rung }));
-  const waiting = contenders.map((contender) => ({
-    contender,
-    rung: rungs.find(({ from }) => contender.ratio >= from),
+  const rungs = ladder.map(({ from, places }) => ({
+    from,
+    places,
+    best: [] as Contender[],
   }));
-  const picked: Contender[] = [];
-
-  while (picked.length < BAND_CAP) {
-    let [best] = waiting;
-    if (!best) break;
-    for (const entry of waiting) {
-      const lead: number =
-        entry.contender.match - best.contender.match ||
-        hasRoom(entry.rung) - hasRoom(best.rung) ||
-        entry.contender.merit - best.contender.merit;
-      if (lead > 0) best = entry;
-    }
-    waiting.splice(waiting.indexOf(best), 1);
-    if (best.rung) best.rung.places -= 1;
-    picked.push(best.contender);
+  for (const contender of contenders) {
+    const rung = rungs.find(({ from }) => contender.ratio >= from);
+    if (rung) keepIfAmongBest(rung.best, contender);
   }
-  return picked;
+  const placed = rungs
+    .flatMap(({ best, places }) => best.slice(0, places))
+    .sort(bestFirst);
+  const spare = rungs
+    .flatMap(({ best, places }) => best.slice(places))
+    .sort(bestFirst);
+  return placed
+    .concat(spare)
+    .sort((a, b) => b.match - a.match)
+    .slice(0, BAND_CAP);
 }
 
 function pickSafe(candidate: Candidate, options: Option[]): Contender[] {

@@ -1,7 +1,6 @@
 import type { OfferedMajor } from "./admissions";
 import { BAND_EDGES, bandOfRatio, type Band } from "./bands";
 import type { Candidate } from "./candidate";
-import type { Option } from "./options";
 import type { Target } from "./past-lines";
 import type { PastLine, Placing } from "./report";
 
@@ -74,16 +73,4 @@ export function isWithinReach(
 
 export function canEnter(candidate: Candidate, major: OfferedMajor): boolean {
   return isWithinReach(candidate, major) && candidate.isOpen(major);
-}
-
-export function easiestMajorBand(
-  candidate: Candidate,
-  { majors }: Option,
-): Band | null {
-  for (let index = majors.length - 1; index >= 0; index -= 1) {
-    const major = majors[index];
-    if (major && major.refRank !== null && candidate.isOpen(major))
-      return bandOf(candidate, major);
-  }
-  return null;
 }

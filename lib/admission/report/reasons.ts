@@ -5,7 +5,7 @@ import { isRiskier, type Band } from "./bands";
 import type { Candidate } from "./candidate";
 import type { Option } from "./options";
 import { isRanked } from "./past-lines";
-import { easiestMajorBand } from "./placing";
+import { bandOf, canEnter } from "./placing";
 import type { ReportItem } from "./report";
 import type { Restriction } from "./restrictions";
 import { feeReason, wishReason } from "./wish-reasons";
@@ -183,7 +183,7 @@ function easiestMajorReason(
   item: ReportItem,
 ): Reason | null {
   if (item.band === null || option.majors.length === 0) return null;
-  const band = easiestMajorBand(candidate, option);
+  const band = option.easiest && bandOf(candidate, option.easiest);
   if (band === null)
     return item.majors.length === 0 ? { kind: "noMajorInReach" } : null;
   return isRiskier(band, item.band) ? { kind: "majorsRiskier", band } : null;
@@ -197,8 +197,9 @@ function majorReasons(
   option: Option,
   item: ReportItem,
 ): (Reason | null)[] {
+  if (option.majors.length === 0) return [{ kind: "noMajorData" }];
+  if (option.majors.every((major) => canEnter(candidate, major))) return [];
   const total = countNames(option.majors);
-  if (total === 0) return [{ kind: "noMajorData" }];
   const openMajors = option.majors.filter(candidate.isOpen);
   const open =
     openMajors.length === option.majors.length ? total : countNames(openMajors);

@@ -10,31 +10,40 @@ export interface Wish {
   isMet(candidate: Candidate, option: Option): boolean;
 }
 
+/** Starts from the easiest major, and stops at the first fee that is `cheapEnough`. */
 function cheapest(
   candidate: Candidate,
-  majors: readonly OfferedMajor[] = [],
+  majors: readonly OfferedMajor[],
+  cheapEnough: number,
 ): number | null {
-  let lowest: number | null = null;
-  for (const major of majors) {
-    const { tuition } = major;
+  let lowest = Infinity;
+  for (
+    let index = majors.length - 1;
+    index >= 0 && lowest > cheapEnough;
+    index -= 1
+  ) {
+    const major = majors[index];
     if (
-      tuition !== null &&
-      (lowest === null || tuition < lowest) &&
+      major &&
+      major.tuition !== null &&
+      major.tuition < lowest &&
       canEnter(candidate, major)
     )
-      lowest = tuition;
+      lowest = major.tuition;
   }
-  return lowest;
+  return lowest === Infinity ? null : lowest;
 }
 
 /** The fee that counts is that of a wanted major, where one is within reach: a cheap major that nobody asked for is no saving. */
 export function lowestTuition(
   candidate: Candidate,
   { college, majors }: Option,
+  cheapEnough = 0,
 ): number | null {
+  const wanted = candidate.wanted.get(college);
   return (
-    cheapest(candidate, candidate.wanted.get(college)) ??
-    cheapest(candidate, majors)
+    (wanted && cheapest(candidate, wanted, cheapEnough)) ??
+    cheapest(candidate, majors, cheapEnough)
   );
 }
 
@@ -65,7 +74,7 @@ function testOf(
     case "cost": {
       const ceiling = Math.max(...values.map(Number));
       return (candidate, option) => {
-        const tuition = lowestTuition(candidate, option);
+        const tuition = lowestTuition(candidate, option, ceiling);
         return tuition === null
           ? option.college.ownership === "public"
           : tuition <= ceiling;

@@ -2,6 +2,7 @@ import memoize from "lodash/memoize";
 import { z } from "zod";
 
 import { loadAdmissions } from "@/db/reference/admissions";
+import type { Level } from "@/lib/admission/college";
 import type { Profile } from "@/lib/admission/profile";
 import { buildReport } from "@/lib/admission/report/build";
 import { describeNotice } from "@/lib/admission/report/describe";
@@ -36,6 +37,10 @@ const sentenceOf = memoize(
   (notice) => JSON.stringify(notice),
 );
 
+const nameOfLevel = memoize((level: Level) =>
+  inChinese(`terms.level.${level}`),
+);
+
 export const report = defineOp(requestSchema, async (request, db) => {
   const year = comingExamYear(new Date());
   const { province, provinceCode, track } = readPool(request, year);
@@ -54,7 +59,7 @@ export const report = defineOp(requestSchema, async (request, db) => {
     await loadAdmissions(db, profile),
     profile,
   );
-  const levelName = inChinese(`terms.level.${level}`);
+  const levelName = nameOfLevel(level);
   return {
     items: items.map(
       ({ college, band, refRank, ratio, matchScore, odds, majors }) => ({
