@@ -27,8 +27,8 @@ const project = (platform) => ({
     "^@/(.*)$": "<rootDir>/$1",
   },
   transform: {
-    // As in the app's bundle, components go through the React Compiler.
-    "\\.[jt]sx?$": [
+    // As in the app's bundle, our own components go through the React Compiler.
+    "^(?!.*/node_modules/).*\\.tsx?$": [
       "babel-jest",
       {
         caller: {

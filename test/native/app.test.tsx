@@ -14,6 +14,7 @@ import { useAiConsent } from "@/store/ai-consent";
 import { useLiveAnswers } from "@/store/live-answers";
 import { resetPersistedStores } from "@/store/persisted";
 import { keepSession } from "@/store/session";
+import { useEssayDraft } from "@/store/study";
 import { countRows, installDatabase } from "@/test/support/device";
 
 import {
@@ -21,6 +22,7 @@ import {
   forbidConsoleNoise,
   launch,
   layOut,
+  settle,
   tap,
 } from "./support/app";
 import { ROUTES, visitsOf } from "./support/routes";
@@ -96,19 +98,29 @@ test("classes take the theme's colours and fonts, and follow a change of appeara
   expect(screen.getByText("触感反馈")).toHaveStyle({ color: COLORS.dark.main });
 });
 
-test("deleting all data ends a live answer, and clears the database, the files and the keychain", async () => {
+test("deleting all data ends the AI calls in flight, and clears the database, the files and the keychain", async () => {
   const asInstalled = await countRows(db);
   const { record } = await fillPhone(db, services);
   useAiConsent.getState().grant();
-  const ask = (_request, { signal }) =>
-    new Promise((_, reject) => signal.addEventListener("abort", reject));
-  launch(
-    { ...services, remote: { ...services.remote, ai: { ask } } },
-    "/report/share",
-  );
+  useEssayDraft.getState().edit({ text: "word ".repeat(60) });
+  const aborted = (signal) =>
+    new Promise((resolve) => signal.addEventListener("abort", resolve));
+  // Neither call ends until it is stopped, and the grade then arrives all the same, a little late.
+  services.remote.ai = {
+    ask: (_request, { signal }) => aborted(signal),
+    async gradeEssay(_request, { signal }) {
+      await aborted(signal);
+      await new Promise((resolve) => setTimeout(resolve, 150));
+      return { score: 9, maxScore: 15, comments: [] };
+    },
+  };
+  launch(services, "/report/share");
   await tap("分享长图");
   const picture = new File(shareAsync.mock.lastCall[0]);
   expect(await picture.text()).toBe("picture");
+  act(() => router.push("/essay"));
+  await tap("提交批改");
+  await expectText("正在批改");
   act(() => router.push("/assistant?ai=1&question=学计算机好吗"));
   await waitFor(() => expect(useLiveAnswers.getState()).not.toEqual({}));
   expect(installed.holds("学计算机好吗")).toBe(true);
@@ -118,6 +130,7 @@ test("deleting all data ends a live answer, and clears the database, the files a
   await tap("全部删除");
 
   await expectText("同意并开始");
+  await settle();
   expect(useLiveAnswers.getState()).toEqual({});
   expect(await countRows(db)).toEqual(asInstalled);
   expect([record.title, "学计算机好吗"].filter(installed.holds)).toEqual([]);

@@ -75,7 +75,7 @@ export function visitsOf({
     "/majors": { at: `/majors?text=${major.name}`, shows: major.name },
     "/majors/[code]": { at: `/majors/${major.code}`, shows: major.name },
     "/me": { shows: "1 份" },
-    "/papers": { shows: paper.title },
+    "/papers": { at: `/papers?subject=${paper.subject}`, shows: paper.title },
     "/papers/[id]": { at: `/papers/${paper.id}`, shows: paper.title },
     "/pro": { shows: "恢复购买" },
     "/qa": { shows: "平行志愿" },
