@@ -77,6 +77,7 @@ export function termReader(scale: Scale, level: Level) {
         middleMajor,
         depth,
         depthSquared: depth ** 2,
+        inProvince: Number(college.provinceCode === scale.province.code),
         notPublic,
       },
       spread: {
