@@ -23,6 +23,8 @@ import { useCurrentReport } from "@/store/current-report";
 import { DistributionChart } from "./distribution-chart";
 import type { StartAction } from "./invitation";
 
+const WHY_BY_SCORE = ["noTable", "belowTable", "noLineRanks"];
+
 interface DashboardProps {
   profile: Profile;
   start: StartAction;
@@ -39,7 +41,12 @@ function LoadedDashboard({
   const standing = standingOf(scale, profile);
   const report = admissions && buildReport(admissions, profile);
   const whyUnbanded =
-    report && report.mode !== "banded" ? report.notices[0] : undefined;
+    report && report.mode !== "banded"
+      ? report.notices.find(
+          ({ kind }) =>
+            report.items.length === 0 || WHY_BY_SCORE.includes(kind),
+        )
+      : undefined;
 
   async function openReport(band?: Band) {
     // The report that is open already may hold the family's own swaps.
@@ -63,9 +70,9 @@ function LoadedDashboard({
               key={band}
               role="button"
               onPress={() => openReport(band)}
-              className={`flex-1 rounded-2xl px-3.5 py-3 bg-${BAND_TONES[band]}-wash`}
+              className={`flex-1 items-center rounded-2xl px-0.5 py-3 bg-${BAND_TONES[band]}-wash`}
             >
-              <View className="flex-row flex-wrap items-baseline gap-x-1.5">
+              <View className="flex-row flex-wrap items-baseline justify-center gap-x-1">
                 <Text variant="label" color={BAND_TONES[band]}>
                   {t(`terms.band.${band}`)}
                 </Text>
@@ -80,7 +87,7 @@ function LoadedDashboard({
           ))}
         </View>
       )}
-      <View className="flex-row gap-2.5">
+      <View className="flex-row flex-wrap gap-2.5">
         <Button
           large
           variant="tinted"

@@ -115,7 +115,8 @@ export function DistributionChart({
       <View
         onLayout={onLayout}
         style={{ height: HEIGHT }}
-        className="-mx-3 -mb-3"
+        // The chart keeps room for its hidden axis labels.
+        className="-mb-3 -ml-7 -mr-2"
       >
         {width > 0 && (
           <BarChart

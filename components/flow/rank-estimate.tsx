@@ -51,7 +51,10 @@ export function RankEstimate({
             track: t(`terms.track.${standing.track}`),
           })}
         />
-        <Text variant="display" color="blue">
+        <Text
+          variant="display"
+          color={standing.source === "slip" ? "muted" : "blue"}
+        >
           {t("terms.rankValue", { rank: estimate.rank })}
         </Text>
         <Text variant="detail" color="muted">

@@ -77,7 +77,8 @@ export function Page({
             role="heading"
             variant="heading"
             numberOfLines={1}
-            className={actions ? "max-w-[44%]" : "max-w-[72%]"}
+            maxFontSizeMultiplier={1.4}
+            className={actions ? "max-w-[48%]" : "max-w-[72%]"}
           >
             {title}
           </Text>

@@ -39,16 +39,16 @@ export function TabPage({ title, subtitle, aside, children }: TabPageProps) {
         bottomOffset={CARET_CLEARANCE}
       >
         <View className="w-full max-w-column gap-5 self-center px-5 pb-8 pt-6">
-          <View>
-            <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <View className="flex-row flex-wrap items-start justify-between gap-x-3">
+            <View className="shrink">
               <Text role="heading" variant="display">
                 {title}
               </Text>
-              {aside}
+              <Text variant="label" strong={false} color="muted">
+                {subtitle}
+              </Text>
             </View>
-            <Text variant="label" strong={false} color="muted">
-              {subtitle}
-            </Text>
+            {aside && <View className="mt-2.5">{aside}</View>}
           </View>
           {children}
         </View>

@@ -30,13 +30,17 @@ export function ChecklistRow({
     <View className="flex-row items-center">
       <CheckboxLabel selected={done} onPress={() => onChange(!done)}>
         <View className="min-h-[52px] flex-row items-center gap-3 px-4 py-2.5">
-          <Checkbox
-            value={done}
-            onValueChange={onChange}
-            color={done ? colors.action : colors.main}
-            style={[BOX, { opacity: done ? 1 : 0.5 }]}
-            importantForAccessibility="no-hide-descendants"
-          />
+          <View>
+            {/* In a browser the library's empty box is white, even on a dark page. */}
+            <View className="absolute inset-0 rounded border-2 border-grey-solid" />
+            <Checkbox
+              value={done}
+              onValueChange={onChange}
+              color={colors.action}
+              style={[BOX, { opacity: done ? 1 : 0 }]}
+              importantForAccessibility="no-hide-descendants"
+            />
+          </View>
           <View className="flex-1">
             <Text
               variant="row"

@@ -45,6 +45,7 @@ export function TrackSegments({
   if (!pool || tracks.length < 2) return null;
   return (
     <Segments
+      inline
       label={t("terms.glossary.track.name")}
       options={tracks.map((track) => ({
         value: track,
@@ -52,7 +53,7 @@ export function TrackSegments({
       }))}
       value={trackOf(pool, year)}
       onChange={(track) => onPoolChange({ ...pool, track })}
-      className="min-w-[120px] flex-1"
+      className="grow"
     />
   );
 }
@@ -67,7 +68,7 @@ export function PoolBar(props: PoolProps) {
         <View className="flex-row flex-wrap items-center gap-x-2">
           <Chip
             role="button"
-            label={t("data.pool.named", {
+            label={t("library.pool.candidates", {
               province: provinceOf(props.pool.provinceCode).name,
             })}
             trailingIcon="chevron-down"

@@ -61,7 +61,7 @@ function AboutMenu() {
       <MenuRow
         icon="analytics"
         tone="indigo"
-        label={t("me.method")}
+        label={t("report.method.title")}
         onPress={() => router.push("/report/method")}
       />
       {LEGAL_PAGES.map((page) => (

@@ -31,7 +31,7 @@ export function BandItems({
   return (
     <>
       {band && (
-        <View className="-my-2.5 min-h-11 flex-row flex-wrap items-center justify-between gap-x-3 px-1">
+        <View className="-my-2.5 min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3 px-1">
           <View className="shrink">
             <Term term="bands" label={t(`report.bandMeaning.${band}`)} />
           </View>

@@ -128,7 +128,7 @@ export function CollegeCard({ item, standing, onPress }: CollegeCardProps) {
         role="button"
         feedback="row"
         onPress={onPress ?? (() => openCollege(item.college))}
-        className="gap-2.5 p-4 pb-3"
+        className="gap-2.5 p-4 pb-3 max-[359px]:px-3"
       >
         <ItemHeading item={item} />
         <View>

@@ -19,6 +19,7 @@ const PREVIEW_NAMES = 6;
 
 function MajorRow({ major }: { major: ReportMajor }) {
   const { t } = useTranslation();
+  const subjects = describeRequirement(t, major.requirement);
   return (
     <View className="gap-0.5 border-t border-field py-2.5">
       <View className="flex-row items-start justify-between gap-2">
@@ -30,7 +31,9 @@ function MajorRow({ major }: { major: ReportMajor }) {
       <Text variant="caption">
         {joinFacts(
           major.wanted && t("report.majors.wanted"),
-          describeRequirement(t, major.requirement),
+          subjects === t("terms.anySubjects")
+            ? subjects
+            : t("report.majors.needs", { subjects }),
           describeTuition(t, major.tuition),
         )}
       </Text>
@@ -48,7 +51,7 @@ export function MajorList({ majors }: { majors: readonly ReportMajor[] }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   return (
-    <View className="border-t border-field px-4">
+    <View className="border-t border-field px-4 max-[359px]:px-3">
       <Touchable
         role="button"
         aria-expanded={open}

@@ -1,3 +1,4 @@
+import sortBy from "lodash/sortBy";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -30,7 +31,7 @@ export function LineFigure({ caption, value, detail, color }: FigureProps) {
   );
 }
 
-/** Each year's score and rank side by side, and then any further figure. */
+/** Each year's score and rank side by side, oldest first as in every table, and then any further figure. */
 export function PastLines({
   lines,
   children,
@@ -40,8 +41,8 @@ export function PastLines({
 }) {
   const { t } = useTranslation();
   return (
-    <View className="flex-row flex-wrap gap-2">
-      {lines.map((line) => (
+    <View className="flex-row flex-wrap gap-x-1 gap-y-2">
+      {sortBy(lines, "year").map((line) => (
         <LineFigure
           key={line.year}
           caption={

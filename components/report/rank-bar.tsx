@@ -33,19 +33,6 @@ export function RankBar({ rank, lines, tone }: RankBarProps) {
           style={{ width: placeOf(1) }}
         />
       </View>
-      <View
-        className="absolute -ml-5 w-10 items-center"
-        style={{ left: placeOf(1) }}
-      >
-        <Text
-          variant="pill"
-          color="page"
-          allowFontScaling={false}
-          className={`overflow-hidden rounded-[9px] px-1 py-px bg-${tone}`}
-        >
-          {t("report.you")}
-        </Text>
-      </View>
       {lines.map(
         (line, index) =>
           line.counted &&
@@ -64,10 +51,23 @@ export function RankBar({ rank, lines, tone }: RankBarProps) {
               >
                 {line.year}
               </Text>
-              <View className="h-[7px] w-0.5 rounded-full bg-grey-solid" />
+              <View className="h-[15px] w-0.5 rounded-full bg-grey-solid" />
             </View>
           ),
       )}
+      <View
+        className="absolute -ml-5 w-10 items-center"
+        style={{ left: placeOf(1) }}
+      >
+        <Text
+          variant="pill"
+          color="page"
+          allowFontScaling={false}
+          className={`overflow-hidden rounded-[9px] px-1 py-px bg-${tone}`}
+        >
+          {t("report.you")}
+        </Text>
+      </View>
     </View>
   );
 }

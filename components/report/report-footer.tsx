@@ -9,12 +9,13 @@ import { type OpenReport, useSaveReport } from "@/hooks/use-reports";
 import { showToast } from "@/services/toast";
 
 import { QuotaSheet } from "./quota-sheet";
+import { reviseAnswers } from "./revise-answers";
 
 export function ReportFooter({ record, saved }: OpenReport) {
   const { t } = useTranslation();
   const [overQuota, setOverQuota] = useState(false);
   const saving = useSaveReport();
-  const empty = record.report.items.length === 0;
+  const { items, profile } = record.report;
 
   function save() {
     saving.mutate(record, {
@@ -27,6 +28,14 @@ export function ReportFooter({ record, saved }: OpenReport) {
     });
   }
 
+  if (items.length === 0)
+    return (
+      <Button
+        large
+        label={t("report.revise")}
+        onPress={() => reviseAnswers(profile)}
+      />
+    );
   return (
     <View className="flex-row gap-3">
       <Button
@@ -34,7 +43,7 @@ export function ReportFooter({ record, saved }: OpenReport) {
         variant="tinted"
         icon="sparkles"
         label={t("report.insight.title")}
-        disabled={empty}
+
         onPress={() =>
           router.push({
             pathname: "/report/insight",
@@ -48,7 +57,7 @@ export function ReportFooter({ record, saved }: OpenReport) {
         variant={saved ? "secondary" : "primary"}
         icon={saved ? "checkmark" : "bookmark"}
         label={t(saved ? "report.saved" : "report.save")}
-        disabled={empty}
+
         busy={saving.isPending}
         onPress={saved ? () => showToast("info", t("report.savedToast")) : save}
         className="flex-1"

@@ -8,7 +8,6 @@ import { Card } from "@/components/ui/card";
 import { HeroCard } from "@/components/ui/hero-card";
 import { Logo } from "@/components/ui/logo";
 import { Markdown } from "@/components/ui/markdown";
-import { Notice } from "@/components/ui/notice";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { BAND_TONES, COLORS } from "@/constants/theme";
@@ -16,6 +15,7 @@ import { joinFacts } from "@/lib/format";
 import type { SharedReport } from "@/lib/sharing/shared-report";
 
 import { ItemHeading } from "./college-card";
+import { Warnings } from "./warnings";
 
 function PosterGroup({
   band,
@@ -90,15 +90,15 @@ export function ReportPoster({
           {shared.rankSource}
         </Text>
       </HeroCard>
-      {shared.warnings.length > 0 && (
-        <Notice kind="warning" text={shared.warnings} />
-      )}
+      <Warnings texts={shared.warnings} />
       {shared.groups.map((group) => (
         <PosterGroup key={group.band} {...group} />
       ))}
       {shared.insight !== null && (
         <Card className="gap-2.5">
-          <AiLabel />
+          <View className="items-start">
+            <AiLabel />
+          </View>
           <Markdown compact>{shared.insight}</Markdown>
         </Card>
       )}

@@ -11,11 +11,11 @@ import { type OpenReport, useStartReport } from "@/hooks/use-reports";
 import type { Level } from "@/lib/admission/college";
 import { describeNotice } from "@/lib/admission/report/describe";
 import { isWarning } from "@/lib/admission/report/notices";
-import { startDraft } from "@/lib/flow/draft";
 import { FREE_REPORTS } from "@/lib/pro/quota";
-import { useFlow } from "@/store/flow";
 
+import { reviseAnswers } from "./revise-answers";
 import { StandingCard } from "./standing-card";
+import { Warnings } from "./warnings";
 
 /** The top of a report: the candidate, and what they must know before reading the list. */
 export function ReportSummary({ record, saved, lock }: OpenReport) {
@@ -23,14 +23,13 @@ export function ReportSummary({ record, saved, lock }: OpenReport) {
   const startReport = useStartReport();
   const { profile, standing, notices, level, otherLevel } = record.report;
 
+  const waysOn = notices.find(({ kind }) => kind === "otherPaths");
+  const asksForSlip = notices.some(({ kind }) =>
+    ["rankEstimated", "topRow", "belowTable"].includes(kind),
+  );
   const warnings = notices
-    .filter(isWarning)
+    .filter((notice) => isWarning(notice) && notice !== waysOn)
     .map((notice) => describeNotice(t, notice));
-
-  function revise() {
-    useFlow.getState().setDraft(startDraft(profile, profile.year));
-    router.replace("/flow");
-  }
 
   async function remake(wanted: Level) {
     if (await startReport(profile, wanted)) router.replace("/report");
@@ -52,7 +51,7 @@ export function ReportSummary({ record, saved, lock }: OpenReport) {
             color="white"
             size={20}
             label={t("report.revise")}
-            onPress={revise}
+            onPress={() => reviseAnswers(profile)}
           />
         }
       />
@@ -77,10 +76,19 @@ export function ReportSummary({ record, saved, lock }: OpenReport) {
           />
         </Notice>
       )}
-      {warnings.length > 0 && <Notice kind="warning" text={warnings} />}
+      <Warnings texts={warnings}>
+        {asksForSlip && (
+          <TextLink
+            label={t("report.addSlipRank")}
+            onPress={() => reviseAnswers(profile, "score")}
+            className="-my-3"
+          />
+        )}
+      </Warnings>
+      {waysOn && <Notice kind="success" text={describeNotice(t, waysOn)} />}
       {record.aiInsight !== null && (
         <Card
-          className="gap-1.5"
+          className="items-start gap-1.5"
           onPress={() =>
             router.push({
               pathname: "/report/insight",

@@ -31,7 +31,9 @@ export function ReportTools({ record, saved }: OpenReport) {
           icon="chatbubbles"
           tone="purple"
           label={t("report.askAssistant")}
-          detail={t("report.askAssistantHint")}
+          detail={
+            report.items.length > 0 ? t("report.askAssistantHint") : undefined
+          }
           onPress={() =>
             router.push({
               pathname: "/assistant",

@@ -40,7 +40,9 @@ export function Button({
 }: ButtonProps) {
   const { ground, ink } = VARIANTS[variant];
   const colors = useColors();
-  const shape = large ? "min-h-[52px] rounded-2xl" : "min-h-11 rounded-xl";
+  const shape = large
+    ? "min-h-[52px] rounded-2xl px-2.5"
+    : "min-h-11 rounded-xl px-4";
   return (
     <Touchable
       role="button"
@@ -48,7 +50,7 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={onPress}
-      className={`flex-row items-center justify-center gap-1.5 px-4 py-2 ${shape} ${ground} ${className}`}
+      className={`flex-row items-center justify-center gap-1.5 py-2 ${shape} ${ground} ${className}`}
     >
       {busy && (
         <ActivityIndicator aria-hidden size="small" color={colors[ink]} />

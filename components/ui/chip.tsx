@@ -79,7 +79,9 @@ export function ChipGroup({ children, title, scroll }: ChipGroupProps) {
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerClassName="gap-2"
+          // Chips slide out at the edge of the screen or card, not at its gutter.
+          className="-mx-5"
+          contentContainerClassName="gap-2 px-5"
         >
           {children}
         </ScrollView>

@@ -40,6 +40,7 @@ export function MenuGroup({
 interface RowLabelProps {
   label: string;
   detail?: string;
+  value?: string;
   icon?: IconName;
   tone?: Tone;
   destructive?: boolean;
@@ -50,6 +51,7 @@ const ROW = "min-h-[52px] flex-row items-center gap-3 px-4 py-3";
 function RowLabel({
   label,
   detail,
+  value,
   icon,
   tone = "blue",
   destructive,
@@ -57,13 +59,25 @@ function RowLabel({
   return (
     <>
       {icon && <IconTile solid name={icon} tone={destructive ? "red" : tone} />}
-      <View className="flex-1">
-        <Text variant="row" color={destructive ? "red" : "main"}>
-          {label}
-        </Text>
-        {detail !== undefined && (
-          <Text variant="caption" color="muted">
-            {detail}
+      {/* A value that would squeeze its label goes under it. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+        <View
+          className={
+            detail === undefined ? "shrink grow" : "min-w-[60%] flex-1"
+          }
+        >
+          <Text variant="row" color={destructive ? "red" : "main"}>
+            {label}
+          </Text>
+          {detail !== undefined && (
+            <Text variant="caption" color="muted">
+              {detail}
+            </Text>
+          )}
+        </View>
+        {value !== undefined && (
+          <Text color="muted" className="shrink">
+            {value}
           </Text>
         )}
       </View>
@@ -72,21 +86,11 @@ function RowLabel({
 }
 
 interface MenuRowProps extends RowLabelProps {
-  value?: string;
   onPress?: () => void;
 }
 
-export function MenuRow({ value, onPress, ...label }: MenuRowProps) {
-  const content = (
-    <>
-      <RowLabel {...label} />
-      {value !== undefined && (
-        <Text color="muted" className="max-w-[55%] text-right">
-          {value}
-        </Text>
-      )}
-    </>
-  );
+export function MenuRow({ onPress, ...label }: MenuRowProps) {
+  const content = <RowLabel {...label} />;
   if (!onPress) return <View className={ROW}>{content}</View>;
   return (
     <Touchable role="button" feedback="row" onPress={onPress} className={ROW}>
@@ -96,7 +100,7 @@ export function MenuRow({ value, onPress, ...label }: MenuRowProps) {
   );
 }
 
-interface SwitchRowProps extends RowLabelProps {
+interface SwitchRowProps extends Omit<RowLabelProps, "value"> {
   value: boolean;
   onChange: (value: boolean) => void;
 }

@@ -15,8 +15,7 @@ const KINDS = {
 interface NoticeProps {
   kind?: keyof typeof KINDS;
   title?: string;
-  /** One paragraph, or several. */
-  text: string | readonly string[];
+  text: string;
   /** Actions under the text. */
   children?: ReactNode;
 }
@@ -37,13 +36,9 @@ export function Notice({ kind = "info", title, text, children }: NoticeProps) {
             {title}
           </Text>
         )}
-        <View className="gap-1.5">
-          {[text].flat().map((paragraph) => (
-            <Text key={paragraph} variant="detail" color={tone}>
-              {paragraph}
-            </Text>
-          ))}
-        </View>
+        <Text variant="detail" color={tone}>
+          {text}
+        </Text>
         {children}
       </View>
     </View>

@@ -17,6 +17,8 @@ interface SegmentsProps<Value> {
   }[];
   value: Value | null;
   onChange: (value: Value) => void;
+  /** Sized by its labels, for a place in a row that wraps. */
+  inline?: boolean;
   className?: string;
 }
 
@@ -25,6 +27,7 @@ export function Segments<Value extends string | number | boolean>({
   options,
   value,
   onChange,
+  inline,
   className = "",
 }: SegmentsProps<Value>) {
   return (
@@ -41,10 +44,10 @@ export function Segments<Value extends string | number | boolean>({
             role="radio"
             selected={selected}
             onPress={() => onChange(option.value)}
-            className="min-h-11 flex-1 p-1"
+            className={`min-h-11 min-w-11 p-1 ${inline ? "grow" : "flex-1"}`}
           >
             <View
-              className={`flex-1 justify-center rounded-xl px-1 ${selected ? "bg-thumb" : "bg-transparent"}`}
+              className={`flex-1 justify-center rounded-xl ${inline ? "px-1.5" : "px-1"} ${selected ? "bg-thumb" : "bg-transparent"}`}
             >
               <Text
                 strong={selected}

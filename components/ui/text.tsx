@@ -1,3 +1,4 @@
+import { Children, type ReactNode } from "react";
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -24,20 +25,36 @@ export interface TextProps extends NativeTextProps {
   strong?: boolean;
 }
 
+/**
+ * The font draws the middle dot and the curly apostrophe a whole character wide. The dot
+ * then needs no spaces, only a place to break the line, and English needs the straight mark.
+ */
+function closeGaps(content: ReactNode): ReactNode {
+  if (Array.isArray(content)) return Children.map(content, closeGaps);
+  if (typeof content !== "string") return content;
+  return content.replaceAll(" · ", "·\u200b").replace(/\b’\b/g, "'");
+}
+
 export function Text({
   variant = "body",
   color = "main",
   strong,
   className = "",
+  children,
   ...props
 }: TextProps) {
   const style = VARIANTS[variant];
   const font = (strong ?? style.strong) ? "font-strong" : "font-regular";
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      // The largest type grows least with the phone's text size, as in system apps.
+      maxFontSizeMultiplier={
+        variant === "display" || variant === "title" ? 1.4 : 2
+      }
       className={`${style.size} ${font} text-${color} ${className}`}
       {...props}
-    />
+    >
+      {closeGaps(children)}
+    </NativeText>
   );
 }

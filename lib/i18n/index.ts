@@ -28,5 +28,12 @@ void i18n.init({
 // `{{rank, grouped}}` prints 23,638.
 i18n.services.formatter?.add("grouped", formatCount);
 
+// `{{days, counted(noun: day)}}` prints 1 day or 2 days. Hermes lacks the Intl.PluralRules that i18next's own plurals need.
+i18n.services.formatter?.add(
+  "counted",
+  (count: number, _language, { noun }: { noun: string }) =>
+    `${formatCount(count)} ${noun}${count === 1 ? "" : "s"}`,
+);
+
 /** For text that is Chinese whatever the UI's language: the query script and the assistant. */
 export const inChinese: Translate = i18n.getFixedT("zh");

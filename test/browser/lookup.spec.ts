@@ -6,7 +6,7 @@ import { needsRealData } from "./support/real-data";
 test.beforeEach(needsRealData);
 
 async function pickProvince(page, name) {
-  await button(page, /生源省份/).click();
+  await button(page, /生源省份|考生$/).click();
   await sheet(page).getByRole("radio", { name }).click();
   await expect(sheet(page)).toBeHidden();
 }
@@ -72,7 +72,7 @@ test("the cut-off table starts from the profile, and sorts, filters and searches
   await button(page, /^院校投档线/).click();
   const rows = shown(page, "cutoff-row");
   await expect(rows.first()).toContainText(/北京大学|清华大学/);
-  await button(page, "2024 低分在前").click();
+  await button(page, /^2024 .*低分在前/).click();
   await expect(rows.first()).toContainText(/39\d位次/);
   await page.getByRole("checkbox", { name: "我的位次附近" }).check();
   await expect(rows.first()).toContainText("600位次 23,638");

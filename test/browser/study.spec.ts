@@ -127,7 +127,7 @@ test("acceptance 10: an essay of 30 words cannot be sent, and a hint gives the c
   await openApp(page, "/essay");
   const submit = button(page, "提交批改");
   await field(page, "作文").fill(words(30));
-  await expect(shown(page, "30 词 · 至少 50 词，还差 20 词")).toBeVisible();
+  await expect(shown(page, "30 词·至少 50 词，还差 20 词")).toBeVisible();
   await expect(submit).toBeDisabled();
 
   for (const count of [50, 1000]) {

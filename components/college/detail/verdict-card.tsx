@@ -51,7 +51,7 @@ export function VerdictCard({ verdict, rank }: VerdictCardProps) {
         {item?.reasons.map((reason, index) => (
           <ReasonLine key={index} reason={reason} />
         ))}
-        <View className="mt-1 gap-1">
+        <View className="mt-1 gap-1 rounded-xl bg-open-card p-3">
           <BandBasis />
           {notices.map((notice) => (
             <Text key={notice.kind} variant="caption" color="muted">

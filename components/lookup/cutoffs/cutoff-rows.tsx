@@ -42,11 +42,12 @@ export function CutoffHeader({
         const sorted =
           order && "year" in order && order.year === year ? order : undefined;
         const descending = !sorted?.descending;
+        const track = t(`terms.track.${trackOf(pool, year)}`);
         return (
           <Touchable
             key={year}
             role="button"
-            label={`${year} ${t(descending ? "data.sort.descending" : "data.sort.ascending")}`}
+            label={`${year} ${track} ${t(descending ? "data.sort.descending" : "data.sort.ascending")}`}
             onPress={() => onOrderChange({ year, descending })}
             className={`min-h-11 justify-center py-1 ${YEAR_COLUMN}`}
           >
@@ -72,7 +73,7 @@ export function CutoffHeader({
               color="muted"
               className="text-right"
             >
-              {t(`terms.track.${trackOf(pool, year)}`)}
+              {track}
             </Text>
           </Touchable>
         );

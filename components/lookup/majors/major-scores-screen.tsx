@@ -73,12 +73,12 @@ function MajorScores({
   const top = (
     <View className="gap-2">
       <PoolBar pool={pool} onPoolChange={onPoolChange} />
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <Touchable
           role="button"
           accessibilityHint={pickLabel}
           onPress={() => setPicking(way)}
-          className="min-h-11 flex-1 flex-row items-center gap-1 pl-1"
+          className="min-h-11 max-w-full grow-[3] flex-row items-center gap-1 pl-1"
         >
           <Text
             variant="heading"
@@ -90,6 +90,7 @@ function MajorScores({
           <Icon name="chevron-down" size={16} />
         </Touchable>
         <Segments
+          inline
           label={t("data.majors.way")}
           options={WAYS.map((value) => ({
             value,
@@ -97,7 +98,7 @@ function MajorScores({
           }))}
           value={way}
           onChange={(next) => show(next, ids[next])}
-          className="w-[42%] min-w-[136px]"
+          className="grow"
         />
       </View>
       {id !== "" && (

@@ -26,7 +26,7 @@ export function RankAnswer({ reading, given, isEstimate }: RankAnswerProps) {
     ranked &&
     (given === "score" ? formatCount(ranked.rank) : writeScore(ranked));
   return (
-    <View className="flex-1 gap-2">
+    <View className="grow gap-2">
       <Term
         term="rank"
         label={t(
@@ -38,8 +38,6 @@ export function RankAnswer({ reading, given, isEstimate }: RankAnswerProps) {
           testID="rank-answer"
           variant="display"
           color={ranked ? "blue" : "muted"}
-          numberOfLines={1}
-          adjustsFontSizeToFit
         >
           {figure ?? MISSING}
         </Text>

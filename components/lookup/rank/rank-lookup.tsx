@@ -82,7 +82,7 @@ export function RankLookup({ pool, onPoolChange, initial }: RankLookupProps) {
             year={year}
             onYearChange={setYear}
           />
-          <View className="flex-row gap-4">
+          <View className="flex-row flex-wrap gap-x-4 gap-y-3">
             <TextField
               large
               placeholder={t(`terms.${given}`)}
@@ -91,7 +91,7 @@ export function RankLookup({ pool, onPoolChange, initial }: RankLookupProps) {
               value={texts[given]}
               onChangeText={(text) => setTexts({ ...texts, [given]: text })}
               error={fault ?? undefined}
-              className={given === "score" ? "w-[42%]" : "w-[56%]"}
+              className={given === "score" ? "w-[42%]" : "w-[60%]"}
             />
             <RankAnswer
               reading={reading}

@@ -41,13 +41,14 @@ export function TablePicker({
         </View>
         <Icon name="chevron-down" size={18} />
       </Touchable>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Segments
+          inline
           label={t("data.year")}
           options={YEARS}
           value={year}
           onChange={onYearChange}
-          className="flex-1"
+          className="grow"
         />
         <TrackSegments {...poolProps} year={year} />
       </View>
