@@ -2,8 +2,9 @@ import { type Assistant, createAssistantOn } from "@/lib/assistant/assistant";
 
 import type { Sql } from "./database";
 import { loadAdmissions, loadScale } from "./reference/admissions";
+import { loadCollegeIndex } from "./reference/college-index";
 import { linesOfCollege } from "./reference/college-lines";
-import { collegeDetail, listColleges } from "./reference/colleges";
+import { collegeDetail } from "./reference/colleges";
 import { controlLines } from "./reference/control-lines";
 import { listQaEntries, loadQaSearch } from "./reference/knowledge";
 import { programmesOfCollege } from "./reference/major-lines";
@@ -18,7 +19,7 @@ import { rankTable } from "./reference/rank-tables";
 /** Reads nothing until the first question, then keeps its dictionaries: make one and share it. */
 export function createAssistant(db: Sql): Assistant {
   return createAssistantOn({
-    colleges: () => listColleges(db),
+    colleges: () => loadCollegeIndex(db),
     majors: () => listMajors(db),
     qaEntries: () => listQaEntries(db),
     qaSearch: () => loadQaSearch(db),

@@ -1,8 +1,10 @@
 import { Tabs } from "expo-router/js-tabs";
 
 import { TabBar, TABS } from "@/components/layout/tab-bar";
+import { useWarmUp } from "@/hooks/use-warm-up";
 
 export default function TabsLayout() {
+  useWarmUp();
   return (
     <Tabs
       screenOptions={{ headerShown: false }}

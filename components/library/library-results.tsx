@@ -6,7 +6,7 @@ import { MajorRow } from "@/components/major/major-row";
 import { Card } from "@/components/ui/card";
 import { MenuGroup, MenuRow } from "@/components/ui/menu";
 import { Section } from "@/components/ui/section";
-import type { CollegeIndex } from "@/hooks/use-colleges";
+import type { CollegeIndex } from "@/db/reference/college-index";
 import type { MajorIndex } from "@/hooks/use-majors";
 
 import { MatchingReading } from "./reading";

@@ -133,13 +133,13 @@ export function BandScreen({ record, lock }: OpenReport) {
           <LongList
             key={`${band}-${bestMatchFirst}`}
             data={listed}
-            keyExtractor={(item) => item.college.id}
+            keyExtractor={({ collegeId }) => collegeId}
             contentContainerStyle={{ padding: 16 }}
-            renderItem={({ item }) => (
+            renderItem={({ item: entry }) => (
               <BandRow
-                item={item}
+                item={entry.item()}
                 reportId={record.id}
-                included={includes(item)}
+                included={includes(entry.item())}
                 locked={lock !== null}
                 onToggle={toggle}
               />

@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { Page } from "@/components/layout/page";
 import { Card } from "@/components/ui/card";
+import { Notice } from "@/components/ui/notice";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
@@ -55,6 +56,12 @@ export function MethodScreen() {
               points: (BACKTEST.calibrationError * 100).toFixed(1),
             })}
           </Text>
+          <Notice
+            kind="warning"
+            text={t("report.method.fromScore", {
+              held: percent(BACKTEST.safeHeldFromScore),
+            })}
+          />
         </Section>
       </Card>
       <Card>

@@ -1,4 +1,5 @@
 import moment from "moment";
+import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -72,6 +73,8 @@ export function ReportPoster({
   createdAt: string;
 }) {
   const { t } = useTranslation();
+  // The colleges follow the first paint.
+  const groups = useDeferredValue(shared.groups, []);
   return (
     <Themed colors={COLORS.light} className="gap-3 bg-page p-4">
       <HeroCard className="gap-1">
@@ -91,7 +94,7 @@ export function ReportPoster({
         </Text>
       </HeroCard>
       <Warnings texts={shared.warnings} />
-      {shared.groups.map((group) => (
+      {groups.map((group) => (
         <PosterGroup key={group.band} {...group} />
       ))}
       {shared.insight !== null && (

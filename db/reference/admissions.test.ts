@@ -43,7 +43,9 @@ describeRealData("reports on the real lines", (db) => {
     return {
       ...buildReport(admissions, profile),
       wholeBands: () =>
-        BANDS.flatMap((band) => listBand(admissions, profile, band)),
+        BANDS.flatMap((band) => listBand(admissions, profile, band)).map(
+          (entry) => entry.item(),
+        ),
     };
   }
   const bandsByName = (items) =>

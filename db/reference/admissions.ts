@@ -10,26 +10,12 @@ import { standingOf, type Scale } from "@/lib/admission/standing";
 import { trackIn, type Track } from "@/lib/admission/tracks";
 import { LATEST_YEAR } from "@/lib/admission/years";
 
+import { createCache } from "./cache";
 import { controlLines } from "./control-lines";
 import { dataInfo } from "./data-info";
 import { hasLines, readOffers } from "./offers";
 import { rankTable } from "./rank-tables";
 import { poolKey } from "./schema";
-
-/** Reference tables do not change while a database is open, so each load is kept; a failed one is not. */
-function createCache<Value>() {
-  const byDatabase = new WeakMap<Sql, Map<string, Promise<Value>>>();
-  return (db: Sql, key: string, load: () => Promise<Value>): Promise<Value> => {
-    const loads = byDatabase.get(db) ?? new Map<string, Promise<Value>>();
-    const kept = loads.get(key);
-    if (kept) return kept;
-
-    const loading = load();
-    byDatabase.set(db, loads.set(key, loading));
-    loading.catch(() => loads.delete(key));
-    return loading;
-  };
-}
 
 const keepScale = createCache<Scale>();
 const keepAdmissions = createCache<Admissions>();

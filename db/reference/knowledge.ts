@@ -3,6 +3,8 @@ import type { Article } from "@/lib/knowledge/article";
 import type { QaEntry } from "@/lib/knowledge/qa";
 import { createQaSearch, type QaSearch } from "@/lib/knowledge/qa-search";
 
+import { loadOnce } from "./cache";
+
 export function listArticles(db: Sql): Promise<Article[]> {
   return db.all<Article>(
     `SELECT id, category, title, summary, body, basis, updated_at AS updatedAt
@@ -30,8 +32,7 @@ export async function listQaEntries(db: Sql): Promise<QaEntry[]> {
   }));
 }
 
-/** Builds the index, so callers keep the result for as long as the database is open. */
-export async function loadQaSearch(db: Sql): Promise<QaSearch> {
+export const loadQaSearch = loadOnce(async (db): Promise<QaSearch> => {
   const [entries, homophones] = await Promise.all([
     listQaEntries(db),
     db.all<{ characters: string }>("SELECT characters FROM qa_homophones"),
@@ -40,4 +41,4 @@ export async function loadQaSearch(db: Sql): Promise<QaSearch> {
     entries,
     homophones.map((row) => row.characters),
   );
-}
+});

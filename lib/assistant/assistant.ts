@@ -1,4 +1,3 @@
-import { byProminence, createCollegeSearch } from "@/lib/search/colleges";
 import { createMajorSearch } from "@/lib/search/majors";
 
 import type { Answer } from "./answer";
@@ -28,7 +27,7 @@ async function loadLibrary(source: Source): Promise<Library> {
     source.qaSearch(),
   ]);
   // Colleges are stored with each answer, so they go without their search keys.
-  const colleges = byProminence(listed).map(
+  const colleges = listed.all.map(
     ({
       id,
       name,
@@ -57,7 +56,7 @@ async function loadLibrary(source: Source): Promise<Library> {
     lexicon: createLexicon({
       colleges,
       majors,
-      collegeSearch: createCollegeSearch(listed),
+      collegeSearch: listed.nameSearch(),
       majorSearch: createMajorSearch(majors),
     }),
     collegeById: new Map(colleges.map((college) => [college.id, college])),

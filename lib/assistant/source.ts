@@ -1,4 +1,4 @@
-import type { Level } from "@/lib/admission/college";
+import type { College, Level } from "@/lib/admission/college";
 import type { ControlLine } from "@/lib/admission/control-lines";
 import type { CollegeLine, Pool, Programme } from "@/lib/admission/lines";
 import type { Major, MajorDetail } from "@/lib/admission/major";
@@ -8,6 +8,7 @@ import type { Scale } from "@/lib/admission/standing";
 import type { QaEntry } from "@/lib/knowledge/qa";
 import type { QaSearch } from "@/lib/knowledge/qa-search";
 import type { SearchableCollege } from "@/lib/search/colleges";
+import type { NameSearch } from "@/lib/search/name-search";
 
 export interface CollegeFacts extends SearchableCollege {
   department: string;
@@ -16,7 +17,8 @@ export interface CollegeFacts extends SearchableCollege {
 
 /** The reference data that the assistant reads. */
 export interface Source {
-  colleges(): Promise<SearchableCollege[]>;
+  /** `all` has the best known first. */
+  colleges(): Promise<{ all: College[]; nameSearch(): NameSearch<College> }>;
   majors(): Promise<Major[]>;
   qaEntries(): Promise<QaEntry[]>;
   qaSearch(): Promise<QaSearch>;

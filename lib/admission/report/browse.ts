@@ -1,3 +1,5 @@
+import once from "lodash/once";
+
 import type { PriorityKey } from "../priorities";
 import type { Profile } from "../profile";
 import type { Admissions } from "./admissions";
@@ -7,21 +9,30 @@ import { toCandidate, type Candidate } from "./candidate";
 import { sortItems, toItem } from "./item";
 import { findProspects, noProspects } from "./prospects";
 import type { Report, ReportItem } from "./report";
-import { toWish } from "./wishes";
+import { matchScoreOf, toWish } from "./wishes";
 
 const prospectsOf = (candidate: Candidate) =>
   findObstacle(candidate) ? noProspects() : findProspects(candidate);
+
+export interface BandEntry {
+  collegeId: string;
+  matchScore: number;
+  /** Made on request: a band can hold a thousand colleges, and a screen shows six. */
+  item(): ReportItem;
+}
 
 /** Every college of a band, most selective first. */
 export function listBand(
   admissions: Admissions,
   profile: Profile,
   band: Band,
-): ReportItem[] {
+): BandEntry[] {
   const candidate = toCandidate(admissions, profile);
-  return prospectsOf(candidate).bands[band].map((option) =>
-    toItem(candidate, option),
-  );
+  return prospectsOf(candidate).bands[band].map((option) => ({
+    collegeId: option.college.id,
+    matchScore: matchScoreOf(candidate, option),
+    item: once(() => toItem(candidate, option)),
+  }));
 }
 
 export function removeItem(report: Report, collegeId: string): Report {

@@ -266,9 +266,9 @@ describe("the safe ten", () => {
   });
 
   test("can be swapped, but never past the cap", () => {
-    const outsider = listBand(admissionsOf(offers), report.profile, "safe").at(
-      -1,
-    );
+    const outsider = listBand(admissionsOf(offers), report.profile, "safe")
+      .at(-1)
+      .item();
     const leaving = report.items[0].college.id;
     expect(addItem(report, outsider)).toBeNull();
     expect(addItem(report, outsider, leaving).items).toEqual([

@@ -1,13 +1,9 @@
-import memoize from "lodash/memoize";
-
 import type { Sql } from "@/db/database";
-import { listColleges } from "@/db/reference/colleges";
+import { loadCollegeIndex } from "@/db/reference/college-index";
 import type { College } from "@/lib/admission/college";
-import { createCollegeSearch } from "@/lib/search/colleges";
 
-export const collegeSearch = memoize(async (db: Sql) =>
-  createCollegeSearch(await listColleges(db)),
-);
+export const collegeSearch = async (db: Sql) =>
+  (await loadCollegeIndex(db)).nameSearch();
 
 export async function requireCollege(db: Sql, name: string): Promise<College> {
   const found = (await collegeSearch(db)).resolve(name);
