@@ -43,7 +43,7 @@ function rowsOf(t: Translate, card: Card) {
       return card.rows.map(
         ({ year, track, score, rank, band: [best, worst] }) => (
           <FigureRow
-            key={`${year}${track}`}
+            key={`${year}${track}${score}`}
             label={joinFacts(
               `${year} ${t(`terms.track.${track}`)}`,
               t("terms.scoreValue", { score }),

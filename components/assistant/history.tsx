@@ -46,7 +46,7 @@ export function ConversationRow({
         {conversation.title}
       </Text>
       <Text variant="caption" color="muted">
-        {moment(conversation.updatedAt).fromNow()}
+        {moment(conversation.updatedAt).format("YYYY-MM-DD HH:mm")}
       </Text>
     </Touchable>
   );

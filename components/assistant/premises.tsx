@@ -67,7 +67,7 @@ export function Premises({
 
   return (
     <>
-      <ChipGroup title={t("assistant.understood")}>
+      <ChipGroup scroll title={t("assistant.understood")}>
         {premises.map((each) => (
           <Chip
             key={each.label}

@@ -100,6 +100,8 @@ export interface Answer {
   stance: "answered" | "asking" | "unsure";
   /** Chinese Markdown, conclusion first. Of the user's own text it holds only Han characters, so no markup. */
   text: string;
+  /** `text` without what its cards repeat, for a screen that shows both. */
+  brief: string;
   /** The small print: plain sentences on what the answer rests on and leaves out. */
   notes: string[];
   cards: Card[];

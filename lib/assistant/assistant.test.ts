@@ -122,6 +122,13 @@ describeRealData("the assistant", (db) => {
     expect(answer.cards).toEqual([]);
   });
 
+  test.each([..."哈嗯谢1", "武大", "某某大学,", "600分"])(
+    "reads %s repeated up to the limit without hanging",
+    async (part) => {
+      expect(await say(`${part.repeat(500).slice(0, 499)}x`)).not.toBe("");
+    },
+  );
+
   test(
     "any jumble of turns gets a whole answer",
     { timeout: SLOW },

@@ -1,9 +1,16 @@
 import sortBy from "lodash/sortBy";
 import uniqBy from "lodash/uniqBy";
 
-import type { QaMatch, QaSearch } from "@/lib/knowledge/qa-search";
+import {
+  CONFIDENT,
+  type QaMatch,
+  type QaSearch,
+} from "@/lib/knowledge/qa-search";
 
 import type { Question } from "./question";
+
+/** A chat gives one answer where the Q&A screen gives a list to choose from, so it needs a better match. */
+export const SURE = CONFIDENT + 0.08;
 
 const MOST_MATCHES = 4;
 

@@ -8,25 +8,22 @@ import type { Band } from "@/lib/admission/report/bands";
 import type { Subject } from "@/lib/admission/subjects";
 import type { Track } from "@/lib/admission/tracks";
 
-export const INTENTS = [
-  "rank", // a score's rank, or a rank's score
-  "controlLine", // a province's 本科线 and the like
-  "cutoff", // a college's or a major's past lines
-  "chance", // the candidate against named colleges
-  "recommend",
-  "compare",
-  "college", // facts about one college
-  "collegeList", // the colleges of a kind, with no candidate in mind
-  "major",
-  "report", // about the report that the chat was opened from
-  "policy", // whatever the province's rules or the knowledge base may answer
-  "crisis",
-  "distress",
-  "smallTalk",
-  "offTopic",
-] as const;
-
-export type Intent = (typeof INTENTS)[number];
+export type Intent =
+  | "rank" // a score's rank, or a rank's score
+  | "controlLine" // a province's 本科线 and the like
+  | "cutoff" // a college's or a major's past lines
+  | "chance" // the candidate against named colleges
+  | "recommend"
+  | "compare"
+  | "college" // facts about one college
+  | "collegeList" // the colleges of a kind, with no candidate in mind
+  | "major"
+  | "report" // about the report that the chat was opened from
+  | "policy" // whatever the province's rules or the knowledge base may answer
+  | "crisis"
+  | "distress"
+  | "smallTalk"
+  | "offTopic";
 
 /** What is asked about the subject of a question, where that is narrower than all of it. */
 export type Aspect =

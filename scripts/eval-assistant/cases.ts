@@ -53,6 +53,8 @@ const caseSchema = z.strictObject({
   /** Terms that a right answer holds; "a|b" takes either. */
   has: z.array(z.string()),
   lacks: z.array(z.string()).default([]),
+  /** For a policy question, the knowledge entries that are about it. */
+  entries: z.array(z.string()).optional(),
   profile: z.enum(["henan", "zhejiang"]).optional(),
   isReportOpen: z.boolean().default(false),
 });

@@ -39,7 +39,7 @@ async function main() {
       times.push((performance.now() - started) / testCase.turns.length);
     }
     console.log(
-      `${part}: ${cases.length} questions, ${percent(right, cases.length)} right, ${percent(confidentlyWrong, cases.length)} confidently wrong`,
+      `${part}: ${cases.length} questions, ${percent(right, cases.length)} right, ${percent(confidentlyWrong, cases.length)} confident answers to a different question`,
     );
   }
 

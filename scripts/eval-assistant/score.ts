@@ -37,7 +37,7 @@ export function termFaults(
 export interface Score {
   /** Empty when the answer is right. */
   faults: string[];
-  /** Wrong, with no doubt shown and nothing asked. This counts every answer to a different question, and more. */
+  /** A wrong answer with no doubt shown counts as one to a different question, unless it gave an entry labelled as being about this one. */
   isConfidentlyWrong: boolean;
 }
 
@@ -47,8 +47,14 @@ export function scoreAnswer(answer: Answer, testCase: Case): Score {
     ...(READINGS[testCase.kind].includes(intent) ? [] : [`read as ${intent}`]),
     ...termFaults(answerToText(answer), testCase),
   ];
+  const isOnTopic = answer.cards.some(
+    (card) =>
+      card.kind === "reading" &&
+      card.rows.some(({ id }) => testCase.entries?.includes(id)),
+  );
   return {
     faults,
-    isConfidentlyWrong: faults.length > 0 && answer.stance === "answered",
+    isConfidentlyWrong:
+      faults.length > 0 && !isOnTopic && answer.stance === "answered",
   };
 }

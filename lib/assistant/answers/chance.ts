@@ -99,13 +99,11 @@ const newestLine = ([line]: readonly PastLine[]) =>
     ? `${line.year} 年的${t(`terms.figure.${line.figure}`)}是 ${lineOf(line)}。`
     : "";
 
-function describeCollegeChance({ verdict, row }: Judgement): string {
-  const odds =
-    row.odds === undefined
-      ? ""
-      : `位次相近的考生，${describeOdds(t, row.odds)}能过线。`;
-  return describeVerdict(t, verdict) + odds;
-}
+const oddsOf = ({ odds }: CollegeRow) =>
+  odds === undefined ? "" : `位次相近的考生，${describeOdds(t, odds)}能过线。`;
+
+const describeCollegeChance = ({ verdict, row }: Judgement) =>
+  describeVerdict(t, verdict) + oddsOf(row);
 
 /** The conclusion: on the major if one was asked about, since a college within reach says little of it. */
 function conclude(judgement: Judgement): string {
@@ -123,18 +121,14 @@ function conclude(judgement: Judgement): string {
   );
 }
 
-function explain(judgement: Judgement): string[] {
-  const { item, majors } = judgement.verdict;
-  if (!item) return [];
-  const reasons = item.reasons
-    .slice(0, 4)
-    .map((reason) => describeReason(t, reason));
-  return [
-    ...(majors.length > 0
-      ? [`如果不挑专业，${describeCollegeChance(judgement)}`]
-      : []),
-    bullets(reasons),
-  ];
+function withReasons({ row, verdict }: Judgement): CollegeRow {
+  return {
+    ...row,
+    note: verdict.item?.reasons
+      .slice(0, 4)
+      .map((reason) => describeReason(t, reason))
+      .join("；"),
+  };
 }
 
 function likeliest(judgements: readonly Judgement[]): string {
@@ -189,7 +183,7 @@ async function chanceIn(
   );
   const collegeCard = collegesCard(
     `${poolName(pool)}录取线`,
-    judgements.map(({ row }) => row),
+    judgements.map(withReasons),
     pool,
   );
   const { warnings, notes } = caveats(
@@ -200,9 +194,19 @@ async function chanceIn(
     say: [
       ...(isOneOfTwoTracks
         ? [`${basis}${only ? "" : "\n\n"}${findings}`]
-        : [findings, basis, ...(only ? explain(only) : [])]),
+        : [
+            findings,
+            basis,
+            only?.verdict.item &&
+              only.verdict.majors.length > 0 &&
+              `如果不挑专业，${describeCollegeChance(only)}`,
+          ]),
       ...warnings,
     ],
+    echoes: judgements.flatMap(({ row, verdict }) => [
+      oddsOf(row),
+      newestLine(verdict.majors[0]?.lines ?? row.lines),
+    ]),
     notes,
     cards:
       question.fields.length > 0

@@ -185,6 +185,7 @@ async function aboutCollege(
       };
     case "notHeld":
       return {
+        stance: "unsure",
         say: [
           `${college.name}的这项情况我没有收录。排名、就业、保研和招生人数这类信息，请查学校招生网和本省招生计划。填志愿用得上的基本情况是：`,
           brief,

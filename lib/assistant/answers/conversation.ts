@@ -8,7 +8,7 @@ const ABOUT_SOMEONE_ELSE = /孩子|儿子|女儿|闺女|娃|同学|朋友|弟弟
 
 export function answerCrisis({ text }: Question): Reply {
   const helpline =
-    "请现在就拨打全国心理援助热线 **12356**。如果眼下有危险，立刻拨打 **110** 或 **120**。";
+    "请现在就拨打全国心理援助热线 **12356**。如果眼下有危险，或者人联系不上，立刻拨打 **110** 或 **120**。";
   if (ABOUT_SOMEONE_ELSE.test(text)) {
     return {
       say: [
@@ -65,7 +65,9 @@ export function answerSmallTalk({ text }: Question, { context }: Desk): Reply {
 export function answerOffTopic(_: Question, { context }: Desk): Reply {
   return {
     stance: "unsure",
-    say: [`抱歉，这个我帮不上忙，我只懂高考志愿。我可以${WHAT_I_DO}。`],
+    say: [
+      `抱歉，这个我可能帮不上忙，我只懂高考志愿。我可以${WHAT_I_DO}。如果问的正是这些，是我没听懂，请换个说法。`,
+    ],
     followUps: startersFor(context),
   };
 }

@@ -1,174 +1,25 @@
 import minBy from "lodash/minBy";
-import sortBy from "lodash/sortBy";
 
-import type { College } from "@/lib/admission/college";
-import type { Pool, Programme } from "@/lib/admission/lines";
-import type { PastLine } from "@/lib/admission/report/report";
-import { TRACK_NAMES } from "@/lib/admission/tracks";
+import type { Programme } from "@/lib/admission/lines";
 import { DATA_YEARS } from "@/lib/admission/years";
 import { inChinese as t } from "@/lib/i18n";
 
 import type { Question } from "../question";
+import { collegeCutoff, describeLines, type Lookup } from "./college-cutoff";
 import { collegesOf, type Desk, mergeReplies, type Reply } from "./desk";
 import {
   collegesCard,
   factsCard,
   fieldsAt,
   inFields,
-  mainLines,
-  ordinaryProgrammes,
   programmesCard,
   toPastLines,
 } from "./lines";
+import { everyMajorCutoff, fieldCutoff } from "./major-cutoff";
 import { ASK_PROVINCE, forEachPool } from "./pools";
 import { answerThreshold, risingLines } from "./threshold";
-import { lineOf, listed, poolName, sentence } from "./wording";
-import { yearsToShow } from "./years";
+import { listed, poolName, sentence } from "./wording";
 import { hasFigure } from "../understand/candidate";
-
-interface Lookup {
-  college: College;
-  pool: Pool;
-  question: Question;
-  desk: Desk;
-}
-
-/** 2024 年武汉大学在河南理科的投档线是…；2023 年是…。 The year asked about leads. */
-function describeLines(
-  subject: string,
-  lines: readonly PastLine[],
-  { pool, question }: Lookup,
-): string {
-  const years = yearsToShow(question);
-  const [first, ...others] = sortBy(lines, ({ year }) => years.indexOf(year));
-  if (!first)
-    return `没有收录${subject}在${poolName(pool)}的录取线，可能当年没有招生，或只在提前批等特殊类型招生，请查学校招生网。`;
-
-  const absent = question.years.filter(
-    (year) =>
-      DATA_YEARS.includes(year) && !lines.some((line) => line.year === year),
-  );
-  const rest = others.map(
-    (line) =>
-      `；${line.year} 年${line.track === first.track ? "" : TRACK_NAMES[line.track]}是 ${lineOf(line).replaceAll("**", "")}`,
-  );
-  const lead = `${first.year} 年${subject}在${poolName(pool, first.year)}的${t(`terms.figure.${first.figure}`)}是 ${lineOf(first)}`;
-  return `${absent.map((year) => `没有收录 ${year} 年的这条线。`).join("")}${lead}${rest.join("")}。`;
-}
-
-async function collegeCutoff(lookup: Lookup): Promise<Reply> {
-  const { college, pool, desk } = lookup;
-  const own = await mainLines(college, pool, desk);
-  // A college that has since been raised to 本科 has only its 专科 lines.
-  const lines =
-    own.length > 0
-      ? own
-      : await mainLines({ ...college, level: "vocational" }, pool, desk);
-  const note =
-    lines.length > own.length
-      ? "只收录了它的专科录取线，不能当作本科线"
-      : undefined;
-  return {
-    say: [
-      describeLines(
-        note ? `${college.name}「专科」` : college.name,
-        lines,
-        lookup,
-      ),
-      note && `${note}。`,
-    ],
-    isBlank: lines.length === 0,
-    notes: [
-      lines.length > 0 &&
-        "这是普通类的最低线，不含专项计划等特殊类型，热门专业会更高。比较时看位次，别只看分数。",
-    ],
-    cards: [
-      collegesCard(`${poolName(pool)}录取线`, [{ college, lines, note }], pool),
-    ],
-    followUps: [`${college.name}各专业多少分`],
-  };
-}
-
-const GROUP_LINE_NOTE =
-  "标为「专业组线」的是整个专业组的最低分，这个专业本身可能更高。";
-const hasGroupLine = (programmes: readonly Programme[]) =>
-  programmes.some(({ lines }) =>
-    lines.some(({ figure }) => figure === "groupLine"),
-  );
-
-async function fieldCutoff(lookup: Lookup): Promise<Reply> {
-  const { college, pool, question, desk } = lookup;
-  const programmes = await ordinaryProgrammes(college, pool, desk);
-  const [year] = yearsToShow(question);
-  // Of a major's several classes, the lowest in the year asked about stands for it.
-  const lowestFirst = sortBy(
-    programmes,
-    ({ lines }) => lines.find((line) => line.year === year)?.minScore,
-  );
-  const found = question.fields.map((field) => ({
-    field,
-    programme: inFields(lowestFirst, [field])[0],
-  }));
-  const say = found.map(({ field, programme }) => {
-    if (!programme)
-      return `没有收录${college.name}${field.name}在${poolName(pool)}的普通类录取线，可能没有在这个科类招生。`;
-    const lines = describeLines(
-      `${college.name}「${programme.name}」`,
-      toPastLines(programme.lines, pool),
-      lookup,
-    );
-    return programme.majorCode === null &&
-      programme.name !== field.name &&
-      college.level === "undergraduate"
-      ? `${lines}这是大类招生，入学后再分流。`
-      : lines;
-  });
-  const shown = inFields(lowestFirst, question.fields);
-  if (shown.length === 0)
-    return {
-      ...mergeReplies([{ say }, await collegeCutoff(lookup)]),
-      isBlank: true,
-    };
-  return {
-    say,
-    notes: [hasGroupLine(shown) && GROUP_LINE_NOTE],
-    cards: [programmesCard(college, pool, shown)],
-    followUps: [`${college.name}哪个专业分最低`],
-  };
-}
-
-async function everyMajorCutoff(lookup: Lookup): Promise<Reply> {
-  const { college, pool, question, desk } = lookup;
-  const [year] = yearsToShow(question);
-  const programmes = await ordinaryProgrammes(college, pool, desk);
-  const lined = programmes.flatMap((programme) =>
-    toPastLines(programme.lines, pool).flatMap((line) =>
-      line.year === year ? [{ programme, line }] : [],
-    ),
-  );
-  const rising = sortBy(lined, ({ line }) => line.score);
-  const [lowest, highest] = [rising[0], rising.at(-1)];
-  if (!lowest || !highest)
-    return mergeReplies([
-      { say: [`没有收录${college.name}在${poolName(pool)}的分专业录取线。`] },
-      await collegeCutoff(lookup),
-    ]);
-
-  const ends = [
-    `最低的是「${lowest.programme.name}」 ${lineOf(lowest.line)}`,
-    `最高的是「${highest.programme.name}」 ${lineOf(highest.line)}`,
-  ];
-  const shown = rising.map(({ programme }) => programme);
-  if (question.aspect !== "lowest")
-    [ends, shown].forEach((list) => list.reverse());
-  return {
-    say: [
-      `${year} 年${college.name}在${poolName(pool, year)}已收录的 ${rising.length} 个普通类专业里，${ends.join("，")}。`,
-    ],
-    notes: [hasGroupLine(shown) && GROUP_LINE_NOTE],
-    cards: [programmesCard(college, pool, shown)],
-  };
-}
 
 async function specialCutoff(
   lookup: Lookup,

@@ -29,6 +29,8 @@ export type Optional<Value> = Value | false | null | undefined;
 export interface Reply extends Partial<Pick<Answer, "stance" | "choices">> {
   /** Paragraphs, conclusion first. */
   say: Optional<string>[];
+  /** Passages of `say` that the cards repeat. */
+  echoes?: Optional<string>[];
   /** Caveats, which follow all that is said and are given once however many parts raise them. */
   notes?: Optional<string>[];
   /** Set when nothing is held of what was asked. */
@@ -43,6 +45,7 @@ export function mergeReplies(replies: readonly Reply[]): Reply {
   const asking = replies.find(({ ask }) => ask);
   return {
     say: replies.flatMap(({ say }) => say),
+    echoes: replies.flatMap(({ echoes = [] }) => echoes),
     notes: replies.flatMap(({ notes = [] }) => notes),
     cards: replies.flatMap(({ cards = [] }) => cards),
     followUps: replies.flatMap(({ followUps = [] }) => followUps),

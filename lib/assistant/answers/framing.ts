@@ -4,7 +4,7 @@ import type { Intent, Question } from "../question";
 import { answerCollege } from "./college";
 import { type Desk, mergeReplies, type Reply } from "./desk";
 import { subjectObstacles } from "./major";
-import { searchKnowledge, sureReply, WORTH_ADDING } from "./policy";
+import { searchKnowledge, sureReply } from "./policy";
 import { missingYearsNote } from "./years";
 import { clean } from "../understand/clean";
 import { readMood } from "../understand/mood";
@@ -93,8 +93,7 @@ export async function postscript(
       },
       (intent === "recommend" || intent === "chance") &&
         sideRemarks(question, desk),
-      welcomesAdvice(question) &&
-        sureReply(searchKnowledge(question, desk), WORTH_ADDING),
+      welcomesAdvice(question) && sureReply(searchKnowledge(question, desk)),
     ]),
   );
 }

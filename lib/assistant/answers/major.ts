@@ -7,15 +7,11 @@ import { inChinese as t } from "@/lib/i18n";
 import { CONFIDENT } from "@/lib/knowledge/qa-search";
 
 import type { MajorsCard } from "../answer";
+import { SURE } from "../knowledge";
 import type { Candidate, Field, Question } from "../question";
 import { type Desk, mergeReplies, type Optional, type Reply } from "./desk";
 import { CARD_ROWS } from "./lines";
-import {
-  entryReplyById,
-  searchKnowledge,
-  sureReply,
-  WORTH_ADDING,
-} from "./policy";
+import { entryReplyById, searchKnowledge, sureReply } from "./policy";
 import { listed, SOURCES } from "./wording";
 
 export function majorsOf(fields: readonly Field[], { lexicon }: Desk): Major[] {
@@ -194,7 +190,7 @@ export async function answerMajor(
     ]);
   const advice = sureReply(
     searchKnowledge(question, desk),
-    isBroad ? CONFIDENT : WORTH_ADDING,
+    isBroad ? CONFIDENT : SURE,
   );
   if (!advice) return facts;
   return mergeReplies(

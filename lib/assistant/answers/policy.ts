@@ -3,9 +3,9 @@ import compact from "lodash/compact";
 import { provinceOf } from "@/lib/admission/provinces";
 import { daysUntil, nextGaokao } from "@/lib/calendar";
 import type { QaEntry } from "@/lib/knowledge/qa";
-import { CONFIDENT, type QaMatch } from "@/lib/knowledge/qa-search";
+import type { QaMatch } from "@/lib/knowledge/qa-search";
 
-import { searchBothWays } from "../knowledge";
+import { searchBothWays, SURE } from "../knowledge";
 import type { Question } from "../question";
 import { collegesOf, type Desk, mergeReplies, type Reply } from "./desk";
 import { factsCard } from "./lines";
@@ -28,25 +28,26 @@ function entryReply({ id, question, answer, basis }: QaEntry): Reply {
   };
 }
 
-/** Any entry that shares a name with the question matches a little, so one given beside the facts must match well. */
-export const WORTH_ADDING = CONFIDENT + 0.05;
-
 /** A runner-up this close is as likely to be the answer as the best match. */
 const CLOSE_SECOND = 0.05;
 
-/** The entry that answers the question, or the two that may. Undefined when none does for sure. */
-export function sureReply(
-  [best, second]: readonly QaMatch[],
-  least = CONFIDENT,
-): Reply | undefined {
-  if (!best || best.confidence < least) return undefined;
+function likeliestEntries([best, second]: readonly QaMatch[]): QaEntry[] {
+  if (!best) return [];
   const isClose =
     second &&
-    second.confidence >= Math.max(least, best.confidence - CLOSE_SECOND) &&
+    second.confidence >= best.confidence - CLOSE_SECOND &&
     !best.entry.provinceCode;
-  return mergeReplies(
-    (isClose ? [best, second] : [best]).map(({ entry }) => entryReply(entry)),
-  );
+  return isClose ? [best.entry, second.entry] : [best.entry];
+}
+
+/** The entry that answers the question, or the two that may. Undefined when none does for sure. */
+export function sureReply(
+  matches: readonly QaMatch[],
+  least = SURE,
+): Reply | undefined {
+  return matches.some(({ confidence }) => confidence >= least)
+    ? mergeReplies(likeliestEntries(matches).map(entryReply))
+    : undefined;
 }
 
 /** A knowledge entry that an answer always gives for some subject. */
@@ -70,7 +71,7 @@ function earlyRouteReply({ text }: Question, desk: Desk): Reply | undefined {
 }
 
 const PROVINCE_RULES: [RegExp, string][] = [
-  [/专业组|志愿模式|平行志愿|实时|[几少]个志愿/, "form"],
+  [/专业组|志愿模式|平行志愿|实时|[几少]个志愿|[填报](多少|几)个/, "form"],
   [/满分|总分|3\+[13]|文理|(哪年|几年|时候|是).*新高考/, "exam"],
 ];
 
@@ -116,24 +117,23 @@ function noAnswer({ candidate: { provinceCode }, text }: Question): Reply {
 
 function knowledgeReply(question: Question, desk: Desk): Reply {
   const matches = searchKnowledge(question, desk);
-  const [best, ...others] = matches;
-  const found = compact([provinceRule(question, desk), sureReply(matches)]);
-  const sure = found.length > 0 ? mergeReplies(found) : undefined;
-  const related = others
-    .map(({ entry }) => entry.question)
-    .filter((title) => !sure?.say.includes(`**${title}**`));
-  if (sure) return { ...sure, followUps: related };
-  if (!best) return noAnswer(question);
+  const given = likeliestEntries(matches);
+  const related = matches
+    .slice(given.length)
+    .map(({ entry }) => entry.question);
+  const sure = compact([provinceRule(question, desk), sureReply(matches)]);
+  if (sure.length > 0) return { ...mergeReplies(sure), followUps: related };
+  if (given.length === 0) return noAnswer(question);
   return mergeReplies([
     {
-      say: ["我不太确定你的意思。高考志愿方面，最接近的是这一条："],
+      say: ["我不太确定有没有理解对，志愿问答里最接近的是："],
       ask:
         related.length > 0
           ? "如果不是这个，你想问的是下面哪一个？"
           : "如果不是这个，请换个说法再问一次。",
       choices: related.map((label) => ({ label, send: label })),
     },
-    entryReply(best.entry),
+    ...given.map(entryReply),
   ]);
 }
 

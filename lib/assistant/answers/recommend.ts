@@ -11,7 +11,13 @@ import { hasFigure } from "../understand/candidate";
 import { describeWishes } from "../wishes";
 import { type Desk, mergeReplies, type Reply } from "./desk";
 import { collegesCard } from "./lines";
-import { ASK_FIGURE, ASK_PROVINCE, forEachPool, profileOf } from "./pools";
+import {
+  ASK_FIGURE,
+  ASK_PROVINCE,
+  forEachPool,
+  poolsOf,
+  profileOf,
+} from "./pools";
 import { type Entry, shortlist } from "./shortlist";
 import { caveats, describeStanding } from "./standing";
 import { risingLines } from "./threshold";
@@ -138,8 +144,8 @@ async function recommendIn(
 
   const conditions = conditionsOf(question);
   const kind = conditions
-    ? `按「${conditions}」来挑，可以看这些院校`
-    : `可以看这些${t(`terms.level.${report.level}`)}院校`;
+    ? `按「${conditions}」来挑，可以看下面这些院校`
+    : `可以看下面这些${t(`terms.level.${report.level}`)}院校`;
   const shown = shownEntries(entries, question);
   if (shown.length === 0)
     return {
@@ -148,30 +154,38 @@ async function recommendIn(
       ],
     };
   const list = bandedReply(shown, pool);
-  const lacksSafe =
-    report.mode === "banded" &&
-    !entries.some(({ row }) => row.standing === "safe");
+
   // With conditions the report counts only the colleges that meet them, so its warnings of a thin list would mislead.
   const notices = conditions
     ? report.notices.filter((notice) => !/^(no|few)Safe/.test(notice.kind))
     : report.notices;
+  const isEmpty = (band: Band) =>
+    report.mode === "banded" &&
+    !entries.some(({ row }) => row.standing === band);
+  const emptyBands = BANDS.filter(isEmpty).map((band) =>
+    t(`terms.band.${band}`),
+  );
   const isPremiseShaky =
     report.standing.slipDoubtful || report.standing.level === "vocational";
   const { warnings, notes } = caveats(notices, candidate);
   return {
     say: [
       isPremiseShaky && warnings.join(""),
-      `${describeStanding(candidate, pool, report.standing)}，${kind}：`,
+      `${describeStanding(candidate, pool, report.standing)}，${kind}。`,
       ...list.say,
       !isPremiseShaky && warnings.join(""),
       conditions !== "" &&
-        lacksSafe &&
+        isEmpty("safe") &&
         "符合条件的院校里没有能算「保」的，请放宽条件，另找几所保底。",
     ],
     notes: [
+      emptyBands.length > 0 &&
+        `没有院校落在「${emptyBands.join("」「")}」的范围，我不会为了凑数放宽标准。`,
       fields.length > 0 && "这里的冲稳保是按专业自己的录取线分的。",
       ...notes,
     ],
+    // With the track still open, the names stay beside the question that asks for it.
+    echoes: poolsOf(candidate, desk).length === 1 ? list.say : [],
     cards: list.cards,
     followUps: [
       report.otherLevel && `看看${t(`terms.level.${report.otherLevel}`)}`,

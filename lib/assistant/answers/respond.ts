@@ -207,6 +207,7 @@ export async function respond(question: Question, desk: Desk): Promise<Answer> {
     ]),
   );
 
+  const text = compact([...uniq(reply.say), reply.ask]).join("\n\n");
   const cards = tidyCards(compact(reply.cards));
   const shown = uniq(
     cards.flatMap((card) =>
@@ -218,7 +219,11 @@ export async function respond(question: Question, desk: Desk): Promise<Answer> {
   return {
     question: { ...question, shown },
     stance: reply.ask ? "asking" : (reply.stance ?? "answered"),
-    text: compact([...uniq(reply.say), reply.ask]).join("\n\n"),
+    text,
+    brief: compact(reply.echoes).reduce(
+      (rest, echo) => rest.replace(echo, ""),
+      text,
+    ),
     notes: uniq(compact(reply.notes)),
     cards,
     choices: reply.choices ?? [],

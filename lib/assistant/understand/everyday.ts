@@ -33,6 +33,8 @@ function readFirstChoice(
 
 function isMajorHere({ text, before, after }: Placed): boolean {
   if (NAMES_A_MAJOR.test(after)) return true;
+  // 报郑大保险吗 asks whether it is safe.
+  if (/保险|档案|机制|社保/.test(text)) return /[想要去]学$/.test(before);
   if (
     /^(不好|不行|很?差|一般|成绩|单科|才|考了|只有|要求|条件|困难|压力|发达|\d)/.test(
       after,

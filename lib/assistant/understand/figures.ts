@@ -114,6 +114,7 @@ function classify(
     (value > HIGHEST_SCORE && !hasPoints && !SCORE_BEFORE.test(before))
   ) {
     const isIdiom =
+      (text === "一" && !before.endsWith("第")) ||
       isSmallWord ||
       /^[般样下定直点些起本]/.test(after.slice(0, value < 10 ? 1 : 0));
     const isOtherRanking =

@@ -12,24 +12,14 @@ import {
   ASKS_RANK,
   ASKS_THRESHOLD,
   CONTROL_LINE,
-  IN_DOMAIN,
   OTHER_ROUTE,
   POLICY_TOPIC,
   WHY_LISTED,
 } from "./cues";
+import { aboutNothingNamed, type Evidence } from "./general-intent";
 import { readLineGap } from "./line-gap";
 import { OTHER_TOPIC } from "./mood";
 import { residue, WISH } from "./residue";
-
-export interface Evidence {
-  shape: string;
-  /** Whether a report, or a list that was just recommended, is there to ask about. */
-  hasList: boolean;
-  /** Whether the profile or an earlier turn gives a score or rank. */
-  knowsFigure: boolean;
-  /** How well the knowledge base answers the sentence. */
-  knowledge: "sure" | "maybe" | "none";
-}
 
 const count = (shape: string, mark: string) => shape.split(mark).length - 1;
 const hasFigure = (shape: string) => /[SR]/.test(shape);
@@ -72,12 +62,10 @@ function aboutColleges({ shape, hasList, knowsFigure }: Evidence): Intent {
   if (fact === "offerings" && knowsFigure && /能|可以|够/.test(shape))
     return "chance";
   if (fact) return "college";
-  if (asksChance) return "chance";
+  if (asksChance && !/^C(靠谱|行|可以)(吗|么|不)$/.test(shape)) return "chance";
   if (count(shape, "C") > 1) return "compare";
-  return /[TY]|C.*P|P(的?考生|,)/.test(shape) &&
-    residue(shape, /招生?|情况|往年|历年/).length < 3
-    ? "cutoff"
-    : "college";
+  // Whoever gives a province, a track or a year beside a college is after its lines.
+  return /T|C.*P|P(?!的?C)|Y/.test(shape) ? "cutoff" : "college";
 }
 
 function aboutTheCandidate(evidence: Evidence): Intent {
@@ -100,7 +88,14 @@ function aboutTheCandidate(evidence: Evidence): Intent {
   if (CONTROL_LINE.test(shape) || /[过上压]线|过了?([一二]本|本科)/.test(shape))
     return "controlLine";
   if (count(shape, "M") > 1 && ASKS_COMPARISON.test(shape)) return "compare";
-  if (asksRank) return "rank";
+  // A question about the figure that mentions nothing to choose is about how good it is.
+  const mentionsChoice =
+    /[MGXF]|P.*[SR].*P|学|[报填上去读走选冲稳保想]|本|专|办/.test(shape);
+  if (
+    asksRank ||
+    (/P.*[SR].*(吗|么|不$|多少|几|哪)/.test(shape) && !mentionsChoice)
+  )
+    return "rank";
   // A number in a sentence about something else is no exam result: 身高155能学护理吗.
   const isAside =
     !/[PT]/.test(shape) &&
@@ -116,6 +111,7 @@ function aboutTheCandidate(evidence: Evidence): Intent {
 }
 
 function aboutMajors({ shape, knowsFigure }: Evidence): Intent {
+  if (/^M(专业)?(算|属于|是)/.test(shape)) return "major";
   if (
     count(shape, "M") > 1 &&
     ASKS_COMPARISON.test(shape) &&
@@ -151,100 +147,6 @@ function aboutMajors({ shape, knowsFigure }: Evidence): Intent {
     : "major";
 }
 
-const KIND_OF_COLLEGE = /[PG]|公办|民办|师范|医学院|财经|省内/;
-const ABOUT_MY_CHOICES =
-  /学校|大学|院校|高校|本科|专科|志愿|保底|冲|稳|(我|这个?).*(分|成绩|位次|能[上报])|^(有什么|有啥|求|帮我|给我)?推荐(一?下|几[个所])?$|^那?还?能[上报去](什么|啥|哪)/;
-
-function aboutNothingNamed({ shape, knowledge }: Evidence): Intent {
-  const asksMeaning = ASKS_MEANING.test(shape);
-  const asksFigure = /多少|几分|多高|最低|[PY]/.test(shape) && !asksMeaning;
-  const asksAdvice = ASKS_ADVICE.test(shape) && !ASKS_THRESHOLD.test(shape);
-  const namesAKind = KIND_OF_COLLEGE.test(shape);
-
-  if (
-    /(排名前|最好的|顶尖的?).{0,4}(大学|高校)|十大名校/.test(shape) &&
-    !asksAdvice
-  )
-    return "collegeList";
-  // With no province to look up, a sentence that says more than "give me figures" is about the rules.
-  const saysMore =
-    residue(
-      shape,
-      ASKS_ADVICE,
-      ASKS_LIST,
-      ASKS_LINE,
-      ASKS_RANK,
-      WISH,
-      /[本科一二段特控]+线|成绩|[几个所给帮过能上]/,
-    ).length > 3;
-  if (
-    OTHER_ROUTE.test(shape) ||
-    /(多少|几)个(志愿|专业)?组|[超差高离].*几分|组合/.test(shape) ||
-    (knowledge === "sure" && saysMore && !shape.includes("P"))
-  )
-    return "policy";
-  if (
-    /^P的?(G|公办|民办|师范|医学院|财经)/.test(shape) &&
-    residue(shape, WISH) === ""
-  )
-    return "collegeList";
-  if (readLineGap(shape))
-    return /P|\d/.test(shape) &&
-      !asksMeaning &&
-      (knowledge !== "sure" || /P/.test(shape))
-      ? "recommend"
-      : "policy";
-  if (
-    /G|公办|师范|医学院/.test(shape) &&
-    ASKS_LINE.test(shape) &&
-    asksFigure &&
-    !asksAdvice
-  )
-    return "cutoff";
-  if (
-    CONTROL_LINE.test(shape) &&
-    !asksMeaning &&
-    (asksFigure || /我.*过/.test(shape) || shape.length < 5)
-  )
-    return "controlLine";
-  if (/^[PTY,的]+(录取)?分数线(是?多少)?$/.test(shape)) return "controlLine";
-
-  const asksForColleges =
-    /推荐|帮我|P|(能|可以)[上报去](什么|啥|哪)|(什么|啥|哪些)(学校|大学)/.test(
-      shape,
-    );
-  const isAboutMajors = /专业/.test(shape) && !/学校|大学|院校/.test(shape);
-  if (
-    asksAdvice &&
-    !isAboutMajors &&
-    (namesAKind || ABOUT_MY_CHOICES.test(shape)) &&
-    (knowledge !== "sure" || asksForColleges)
-  )
-    return "recommend";
-  if (
-    ASKS_LIST.test(shape) &&
-    namesAKind &&
-    !asksMeaning &&
-    !isAboutMajors &&
-    !/还是|[和跟与].*哪个|志愿/.test(shape)
-  )
-    return "collegeList";
-  if (
-    /(我|孩子|[PT]).*(位次|排名|名次|排多少|排第几|一分一段)/.test(shape) &&
-    !asksMeaning &&
-    residue(shape, ASKS_RANK).length < 4
-  )
-    return "rank";
-  // 河南理科 or 想去北京 is the start of a request for colleges.
-  if (
-    /[PT]|想|只|不/.test(shape) &&
-    !/吗|有|样|学费/.test(shape) &&
-    residue(shape, WISH) === ""
-  )
-    return "recommend";
-  return knowledge !== "none" || IN_DOMAIN.test(shape) ? "policy" : "offTopic";
-}
-
 /** What a whole sentence asks for. The names in it decide first, then its figures, then its wording. */
 export function readIntent(evidence: Evidence): Intent {
   const { shape, hasList, knowledge } = evidence;
@@ -265,10 +167,13 @@ export function readIntent(evidence: Evidence): Intent {
   if (OTHER_ROUTE.test(shape) && !/M.*要/.test(shape)) return "policy";
   if (
     POLICY_TOPIC.test(shape) &&
-    (knowledge === "sure" || !shape.includes("M"))
+    (knowledge !== "none" || !shape.includes("M"))
   )
     return "policy";
-  return shape.includes("M")
+  const intent = shape.includes("M")
     ? aboutMajors(evidence)
     : aboutNothingNamed(evidence);
+  return intent === "offTopic" && hasList && /^[^,]{0,4}[哪这那]/.test(shape)
+    ? "report"
+    : intent;
 }

@@ -29,6 +29,7 @@ function roleOf({ before, after }: Placed): Role | undefined {
     return "avoided";
   if (WISHED_BEFORE.test(before)) return "wished";
   if (/^的?,?(Y,?)?[TSR]/.test(after)) return "home";
+  if (/P.*[SR]/.test(before) && !/C/.test(before + after)) return "wished";
   if (/C(是不是|是)?在$/.test(before) && /^(吗|么|不|还是|哪|$)/.test(after))
     return "passing";
   return WISHED_AFTER.test(after) ? "wished" : undefined;

@@ -1,9 +1,9 @@
 import uniq from "lodash/uniq";
 
-import { CONFIDENT, type QaSearch } from "@/lib/knowledge/qa-search";
+import type { QaSearch } from "@/lib/knowledge/qa-search";
 
 import type { Context } from "../context";
-import { searchBothWays } from "../knowledge";
+import { searchBothWays, SURE } from "../knowledge";
 import type { Intent, Question } from "../question";
 import { readAspect } from "./aspects";
 import { completeCandidate, hasFigure, readCandidate } from "./candidate";
@@ -65,7 +65,7 @@ function readPurpose(
   const restored = previous && restoreSubject(shape, previous);
   const [match] = searchBothWays(searchQa, { text, gist });
   const knowledge = match
-    ? match.confidence >= CONFIDENT
+    ? match.confidence >= SURE
       ? "sure"
       : "maybe"
     : "none";

@@ -10,7 +10,7 @@ const NAME_END =
 const FULL_ENDING = /(大学|学院|专科学校)$/;
 const LONGEST_NAME = 16;
 /** Few real questions hold more names than this, and each guess reads the whole list. */
-const MOST_GUESSES = 8;
+const MOST_GUESSES = 6;
 
 /** Characters that end a clause or begin a description, and that no college's name runs across. */
 const OUTSIDE_A_NAME =
