@@ -16,6 +16,7 @@ import { resetPersistedStores } from "@/store/persisted";
 import { keepSession } from "@/store/session";
 import { useEssayDraft } from "@/store/study";
 import { countRows, installDatabase } from "@/test/support/device";
+import { ROUTES, visitsOf } from "@/test/support/routes";
 
 import {
   expectText,
@@ -25,7 +26,6 @@ import {
   settle,
   tap,
 } from "./support/app";
-import { ROUTES, visitsOf } from "./support/routes";
 import { fillPhone, reportOn, servicesOn } from "./support/used-phone";
 
 // One file, because each further one would load the whole app again.
@@ -47,7 +47,7 @@ forbidConsoleNoise();
 test.each(ROUTES)("%s shows its content", async (route) => {
   const visits = visitsOf(await fillPhone(db, services));
   if (!visits[route])
-    throw new Error(`Say what ${route} shows in support/routes.ts.`);
+    throw new Error(`Say what ${route} shows in test/support/routes.ts.`);
   const { at = route, shows } = visits[route];
 
   launch(services, at);

@@ -12,6 +12,16 @@ import { savedProfile } from "@/db/user/profile";
 import { saveReport } from "@/db/user/reports";
 import { answerWord, checkIn, readNextWord } from "@/db/user/vocabulary";
 import { buildReport } from "@/lib/admission/report/build";
+import { comingExamYear } from "@/lib/admission/years";
+
+export const PROFILE = {
+  provinceCode: "41",
+  track: "physics",
+  year: comingExamYear(new Date()),
+  score: 600,
+  subjects: ["physics", "chemistry", "biology"],
+  priorities: [],
+};
 
 const QUESTIONS = [
   "我的分数能上什么大学",

@@ -10,20 +10,22 @@ const DEFAULTS = {
   language: undefined,
   /** False shows the first launch's welcome. */
   agreed: true,
+  /** Further pairs of key and value for localStorage. */
+  stored: [],
 };
 
-const persisted = (store, state) => [
+export const persisted = (store, state) => [
   `zemu\\${store}`,
   JSON.stringify({ state, version: 1 }),
 ];
 
-function storedItems({ language, agreed, ...switches }) {
+function storedItems({ language, agreed, stored, ...switches }) {
   const items = Object.entries({ ...switches, hideControls: true }).map(
     ([name, value]) => [`zemu-dev\\${name}`, value],
   );
   if (language) items.push(persisted("settings", { language }));
   if (agreed) items.push(persisted("agreement", { agreedTo: LEGAL_DATE }));
-  return items.filter(([, value]) => value !== undefined);
+  return [...items, ...stored].filter(([, value]) => value !== undefined);
 }
 
 /** Starts the app at `path`, or restarts it: what it stored is kept, and `options` apply to the first start only. */
@@ -40,6 +42,18 @@ export async function openApp(page, path = "/", options = {}) {
   await page.context().setOffline(false);
   await page.goto(path);
   await expect(page.getByRole("main").first()).toBeVisible({ timeout: 90_000 });
+}
+
+/** Shows `path` in place of the open screens, without the cost of a restart. */
+export async function navigate(page, path) {
+  await page.evaluate(async (address) => {
+    history.pushState({}, "", address);
+    dispatchEvent(new PopStateEvent("popstate"));
+    await new Promise(requestAnimationFrame);
+    await new Promise((resolve) =>
+      requestIdleCallback(resolve, { timeout: 1000 }),
+    );
+  }, path);
 }
 
 /** Airplane mode, once the app has started. */

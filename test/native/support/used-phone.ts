@@ -9,22 +9,13 @@ import { createStandInAccounts } from "@/dev/remote/accounts";
 import { standInAi, standInPurchases } from "@/dev/remote/ai";
 import { createStandInCircle } from "@/dev/remote/circle";
 import { buildReport } from "@/lib/admission/report/build";
-import { comingExamYear } from "@/lib/admission/years";
 import { cachePaper } from "@/services/paper-shelf";
 import { sha256Of } from "@/services/sha256";
 import { useAgreement } from "@/store/agreement";
 import { useCompareStore } from "@/store/compare";
 import { useCurrentReport } from "@/store/current-report";
 import { keepSession } from "@/store/session";
-
-export const PROFILE = {
-  provinceCode: "41",
-  track: "physics",
-  year: comingExamYear(new Date()),
-  score: 600,
-  subjects: ["physics", "chemistry", "biology"],
-  priorities: [],
-};
+import { PROFILE } from "@/test/support/sample-user";
 
 const FILE = new Uint8Array([1, 2, 3]);
 
