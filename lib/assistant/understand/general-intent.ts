@@ -92,7 +92,11 @@ export function aboutNothingNamed({ shape, knowledge }: Evidence): Intent {
   if (
     asksAdvice &&
     !isAboutMajors &&
-    (namesAKind || ABOUT_MY_CHOICES.test(shape)) &&
+    (namesAKind ||
+      ABOUT_MY_CHOICES.test(shape) ||
+      (WISH.test(shape) &&
+        !shape.includes("T") &&
+        residue(shape, ASKS_ADVICE, WISH, /[些几个所]/) === "")) &&
     (knowledge !== "sure" || asksForColleges)
   )
     return "recommend";

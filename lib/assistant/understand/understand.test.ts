@@ -67,6 +67,8 @@ describeRealData("understanding", (db) => {
   });
 
   reads("carries what still holds", {
+    "河南理科600能上郑大吗 → 不出省 能报哪些":
+      "recommend|河南|物理类|600 分|省内",
     "河南理科600能上郑大吗 → 那武大呢": "chance|河南|物理类|600 分|武汉大学",
     "河南理科600能上郑大吗 → 谢谢 → 计算机呢":
       "chance|河南|物理类|600 分|郑州大学|计算机科学与技术",
