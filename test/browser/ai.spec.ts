@@ -3,6 +3,7 @@ import { startTestServer } from "@/test/support/server";
 
 import { expect, openApp, openAppOffline, test } from "./support/app";
 import { runFlow } from "./support/flow";
+import { button } from "./support/locators";
 import { needsRealData } from "./support/real-data";
 
 let server;
@@ -12,7 +13,6 @@ test.beforeAll(async () => {
 test.afterAll(() => server.stop());
 test.use({ permissions: ["clipboard-read", "clipboard-write"] });
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 const aiAnswer = (page) => page.getByTestId("ai-answer").last();
 const needsNetwork = (page) =>
   page.getByRole("alert").filter({ hasText: "需要网络" });
@@ -47,8 +47,9 @@ test("acceptance 8: offline, Q&A answers and Ask AI needs a network", async ({
 
   await page.getByLabel("输入你的问题").fill("平行志愿是什么意思");
   await expect(page.getByText(/分数优先/).first()).toBeVisible();
+  await page.setViewportSize({ width: 320, height: 568 });
   await button(page, "问 AI").click();
-  await expect(needsNetwork(page)).toBeVisible();
+  await expect(needsNetwork(page)).toBeInViewport({ ratio: 1 });
 
   // Back online, nothing is sent until the user retries and accepts the note.
   await context.setOffline(false);

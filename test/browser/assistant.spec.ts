@@ -1,11 +1,10 @@
 import { expect, openAppOffline, test } from "./support/app";
 import { runFlow } from "./support/flow";
+import { button } from "./support/locators";
 import { needsRealData } from "./support/real-data";
 
 const composer = (page) => page.getByRole("textbox", { name: "你的问题" });
 const newest = (page) => page.getByTestId("turn").last();
-const button = (scope, name) =>
-  scope.getByRole("button", { name, exact: true });
 
 test.use({ permissions: ["clipboard-read", "clipboard-write"] });
 

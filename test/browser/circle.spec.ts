@@ -1,6 +1,7 @@
 import { lastCode, newEmail, newMobile, signIn } from "../support/members";
 import { startTestServer } from "../support/server";
 import { expect, openApp, openAppOffline, test } from "./support/app";
+import { button } from "./support/locators";
 
 let server;
 test.beforeEach(async () => {
@@ -8,8 +9,6 @@ test.beforeEach(async () => {
 });
 test.afterEach(() => server.stop());
 
-const button = (within, name) =>
-  within.getByRole("button", { name, exact: true });
 const field = (page, name) => page.getByRole("textbox", { name, exact: true });
 const shown = (page, text) => page.getByText(text).filter({ visible: true });
 const posts = (page, hasText) =>

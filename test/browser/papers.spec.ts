@@ -7,6 +7,7 @@ import { fileNameOf } from "@/server/papers/shelf";
 
 import { startTestServer } from "../support/server";
 import { expect, openApp, openAppOffline, test } from "./support/app";
+import { button } from "./support/locators";
 
 let server;
 let notes;
@@ -17,8 +18,6 @@ test.beforeEach(async () => {
 });
 test.afterEach(() => server.stop());
 
-const button = (within, name) =>
-  within.getByRole("button", { name, exact: true });
 const radio = (page, name) => page.getByRole("radio", { name });
 const shown = (page, text) => page.getByText(text).filter({ visible: true });
 const card = (page, hasText) =>

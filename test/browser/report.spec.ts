@@ -2,10 +2,8 @@ import fs from "node:fs";
 
 import { expect, openApp, openAppOffline, test } from "./support/app";
 import { runFlow } from "./support/flow";
+import { button } from "./support/locators";
 import { needsRealData } from "./support/real-data";
-
-const button = (scope, name) =>
-  scope.getByRole("button", { name, exact: true });
 
 async function saveReports(page, scores) {
   for (const score of scores) {

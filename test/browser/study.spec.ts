@@ -1,8 +1,7 @@
 import { startTestServer } from "../support/server";
 import { expect, openApp, openAppOffline, test } from "./support/app";
+import { button } from "./support/locators";
 
-const button = (within, name) =>
-  within.getByRole("button", { name, exact: true });
 const field = (page, name) => page.getByRole("textbox", { name, exact: true });
 const shown = (page, text) => page.getByText(text).filter({ visible: true });
 const ring = (within, name) => within.getByRole("img", { name, exact: true });
