@@ -44,6 +44,17 @@ const NAMED_PROVINCE = new RegExp(
 );
 
 /**
+ * MiniSearch's tree scans a node's branches one by one, and Chinese gives its root over a thousand,
+ * which takes Hermes seconds. Spelled in hex, a node has at most sixteen.
+ */
+function inHex(term: string): string {
+  let hex = "";
+  for (let at = 0; at < term.length; at++)
+    hex += term.charCodeAt(at).toString(16).padStart(4, "0");
+  return hex;
+}
+
+/**
  * BM25 draws up a shortlist. Its scores do not tell whether the best entry is any good, so each
  * entry on it is then measured against the question, both ways round.
  */
@@ -60,6 +71,7 @@ export function createQaSearch(
     searchOptions: { bm25: { k: 4, b: 0.5, d: 0 }, boost: { heading: 0.6 } },
     tokenize: (text) =>
       text.split(" ").flatMap((clause) => [...phraseOf(clause).terms]),
+    processTerm: inHex,
   });
   index.addAll(
     documents.map(({ heading, asks }, id) => ({ id, heading, asks })),

@@ -91,7 +91,12 @@ const PLAIN_WORDS = new Map([
 ]);
 
 const longestFirst = sortBy([...PLAIN_WORDS.keys()], (word) => -word.length);
-const KNOWN_WORD = new RegExp(longestFirst.map(escapeRegExp).join("|"), "g");
+const initials = [...new Set(longestFirst.map((word) => word[0]))].join("");
+// Without the lookahead, Hermes tries every word at every position.
+const KNOWN_WORD = new RegExp(
+  `(?=[${initials}])(?:${longestFirst.map(escapeRegExp).join("|")})`,
+  "g",
+);
 
 /** One wording for questions and entries alike. Punctuation becomes a space. */
 export function plainWording(text: string): string {
