@@ -1,8 +1,10 @@
 import differenceBy from "lodash/differenceBy";
-import type { ReactNode } from "react";
+import { type ReactNode, use, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { AnswerCard } from "@/components/assistant/answer-card";
+import { ShowPartContext } from "@/components/assistant/turn-list";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import type { Turn } from "@/db/user/conversations";
@@ -27,12 +29,36 @@ export function AiTurn({ turn, isNewest, onAsk, children }: AiTurnProps) {
   const { t } = useTranslation();
   const live = useLiveAnswers((answers) => answers[keyOfTurn(turn)]);
   const answer = live ?? turn.ai;
+  // A new answer may be drawn off the screen, far from the button that asked for it.
+  const showPart = use(ShowPartContext);
+  const [wasAnswered] = useState(Boolean(turn.ai));
 
   const canAsk =
     !answer && isNewest && !staysOnDevice(turn.answer.question.intent);
 
   return (
     <>
+      {answer && (
+        <View
+          onLayout={({ nativeEvent }) =>
+            wasAnswered || showPart(nativeEvent.layout.y)
+          }
+        >
+          <AiPanel
+            title={t("ai.chat.title")}
+            answer={answer}
+            onRetry={() => onAsk(turn)}
+            canRedo={isNewest}
+          >
+            {turn.ai?.missesTurns && answer.text !== "" && (
+              <Text variant="caption" color="amber">
+                {t("ai.chat.unseen")}
+              </Text>
+            )}
+          </AiPanel>
+        </View>
+      )}
+      {children}
       {canAsk && (
         <Button
           variant="tinted"
@@ -41,21 +67,6 @@ export function AiTurn({ turn, isNewest, onAsk, children }: AiTurnProps) {
           onPress={() => onAsk(turn)}
         />
       )}
-      {answer && (
-        <AiPanel
-          title={t("ai.chat.title")}
-          answer={answer}
-          onRetry={() => onAsk(turn)}
-          canRedo={isNewest}
-        >
-          {turn.ai?.missesTurns && answer.text !== "" && (
-            <Text variant="caption" color="amber">
-              {t("ai.chat.unseen")}
-            </Text>
-          )}
-        </AiPanel>
-      )}
-      {children}
       {differenceBy(answer?.cards, turn.answer.cards, cardToText).map(
         (card, index) => (
           <AnswerCard key={index} card={card} />

@@ -1,11 +1,17 @@
-import { type ReactNode, useRef } from "react";
+import noop from "lodash/noop";
+import { createContext, type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import type { Turn } from "@/db/user/conversations";
 
 const GUTTER = 16;
+/** How far down the screen a part that was asked for may start. */
+const LOWEST_START = 0.4;
+
+/** Scrolls to something that has just appeared, at that height within its turn. */
+export const ShowPartContext = createContext<(offset: number) => void>(noop);
 
 interface TurnListProps {
   turns: readonly Turn[];
@@ -23,13 +29,28 @@ export function TurnList({
 }: TurnListProps) {
   const { t } = useTranslation();
   const list = useRef<ScrollView>(null);
-  const revealed = useRef(0);
+  const screen = useWindowDimensions();
+  const newest = useRef({ position: 0, top: 0 });
+  const part = useRef({ position: 0, offset: 0 });
   const content = useRef({ height: 0, isGrowingUpwards: false });
 
+  function scrollToNewest(animated: boolean) {
+    const { position, top } = newest.current;
+    const offset = part.current.position === position ? part.current.offset : 0;
+    const y = top + Math.max(-GUTTER, offset - screen.height * LOWEST_START);
+    list.current?.scrollTo({ y, animated });
+  }
+
   function reveal({ position }: Turn, top: number) {
-    if (position <= revealed.current) return;
-    list.current?.scrollTo({ y: top - GUTTER, animated: revealed.current > 0 });
-    revealed.current = position;
+    const before = newest.current.position;
+    newest.current = { position, top };
+    if (position > before) scrollToNewest(before > 0);
+  }
+
+  function showPart({ position }: Turn, offset: number) {
+    if (position <= part.current.position) return;
+    part.current = { position, offset };
+    if (position === newest.current.position) scrollToNewest(true);
   }
 
   /** Holds the reader's place while earlier turns appear above it. */
@@ -72,7 +93,9 @@ export function TurnList({
             turn === turns.at(-1) && reveal(turn, nativeEvent.layout.y)
           }
         >
-          {children(turn)}
+          <ShowPartContext value={(offset) => showPart(turn, offset)}>
+            {children(turn)}
+          </ShowPartContext>
         </View>
       ))}
     </ScrollView>

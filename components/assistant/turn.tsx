@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { AiTurn } from "@/components/ai/ai-turn";
 import { IconButton } from "@/components/ui/button";
-import { Card, Divider } from "@/components/ui/card";
+import { Card } from "@/components/ui/card";
 import { Logo } from "@/components/ui/logo";
 import { Markdown } from "@/components/ui/markdown";
 import { Text } from "@/components/ui/text";
@@ -14,6 +14,7 @@ import { joinFacts } from "@/lib/format";
 import { copyText } from "@/services/clipboard";
 
 import { AnswerCard } from "./answer-card";
+import { HelplineButton } from "./helpline-button";
 import { Premises } from "./premises";
 import { Choices, FollowUps } from "./suggestions";
 
@@ -55,20 +56,16 @@ export function TurnView({ turn, onSend, onAskAi }: TurnViewProps) {
             className="-m-3"
           />
         </View>
-        <Markdown compact>{answer.text}</Markdown>
+        <Markdown compact>{answer.brief}</Markdown>
         {onSend && answer.choices.length > 0 && (
           <Choices choices={answer.choices} onSend={onSend} />
         )}
-        {answer.notes.length > 0 && (
-          <Text variant="caption" color="muted">
-            {answer.notes.join("")}
-          </Text>
-        )}
+        {answer.question.intent === "crisis" && <HelplineButton />}
+
         {onSend && premises.length > 0 && (
-          <>
-            <Divider />
+          <View className="-mb-2">
             <Premises premises={premises} onSend={onSend} />
-          </>
+          </View>
         )}
       </Card>
 
@@ -76,6 +73,11 @@ export function TurnView({ turn, onSend, onAskAi }: TurnViewProps) {
         {answer.cards.map((card, index) => (
           <AnswerCard key={index} card={card} />
         ))}
+        {answer.notes.length > 0 && (
+          <Text variant="caption" color="muted" className="px-4">
+            {answer.notes.join("")}
+          </Text>
+        )}
       </AiTurn>
       {onSend && answer.followUps.length > 0 && (
         <FollowUps questions={answer.followUps} onSend={onSend} />

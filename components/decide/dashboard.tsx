@@ -70,18 +70,17 @@ function LoadedDashboard({
               key={band}
               role="button"
               onPress={() => openReport(band)}
-              className={`flex-1 items-center rounded-2xl px-0.5 py-3 bg-${BAND_TONES[band]}-wash`}
+              className={`flex-1 items-center rounded-2xl px-0.5 py-2.5 bg-${BAND_TONES[band]}-wash`}
             >
-              <View className="flex-row flex-wrap items-baseline justify-center gap-x-1">
-                <Text variant="label" color={BAND_TONES[band]}>
-                  {t(`terms.band.${band}`)}
-                </Text>
-                <Text variant="pill" strong={false} color={BAND_TONES[band]}>
-                  {t(`decide.colleges.${standing.level}`)}
-                </Text>
-              </View>
+              <Text variant="label" color={BAND_TONES[band]}>
+                {t(`terms.band.${band}`)}
+              </Text>
+
               <Text variant="title" color={BAND_TONES[band]}>
                 {report ? formatCount(report.counts[band]) : MISSING}
+              </Text>
+              <Text variant="pill" strong={false} color={BAND_TONES[band]}>
+                {t(`decide.colleges.${standing.level}`)}
               </Text>
             </Touchable>
           ))}

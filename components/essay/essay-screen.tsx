@@ -120,6 +120,7 @@ export function EssayScreen() {
         />
         <TextField
           multiline
+          latin
           lines={10}
           // The keyboard would correct the very mistakes that are to be marked.
           autoCorrect={false}

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -161,6 +161,10 @@ export function GradingScreen() {
               icon="create-outline"
               title={t("study.essay.gone")}
               hint={t("common.notFound.hint")}
+              action={{
+                label: t("study.essay.history"),
+                onPress: () => router.replace("/essay/history"),
+              }}
             />
           )
         }

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { Page } from "@/components/layout/page";
@@ -29,6 +30,10 @@ export function SavedScreen() {
                 icon="bookmark-outline"
                 title={t("decide.saved.none")}
                 hint={t("decide.saved.noneHint")}
+                action={{
+                  label: t("decide.start"),
+                  onPress: () => router.push("/flow"),
+                }}
               />
             }
           />

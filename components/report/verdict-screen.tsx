@@ -51,7 +51,11 @@ export function VerdictScreen({ record, lock }: OpenReport) {
           <Button
             large
             variant="tinted"
-            label={t("report.verdict.another")}
+            label={t(
+              verdict === null
+                ? "library.colleges.pick"
+                : "report.verdict.another",
+            )}
             onPress={() => setPicking(true)}
             className="flex-1"
           />

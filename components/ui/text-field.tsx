@@ -28,6 +28,8 @@ interface TextFieldProps extends Omit<
   clearable?: boolean;
   /** For the one number that a screen is about. */
   large?: boolean;
+  /** For English prose: the system font, since the bundled one draws curly quotes a character wide. */
+  latin?: boolean;
   /** With `multiline`, the height in lines. */
   lines?: number;
 }
@@ -44,6 +46,7 @@ export function TextField({
   suffix,
   clearable,
   large,
+  latin,
   lines = 4,
   className = "",
   onFocus,
@@ -95,7 +98,10 @@ export function TextField({
             },
             large
               ? { fontSize: 32, fontFamily: FONTS.strong }
-              : { fontSize: 16, fontFamily: FONTS.regular },
+              : {
+                  fontSize: 16,
+                  fontFamily: latin && input.value ? undefined : FONTS.regular,
+                },
             input.multiline && {
               height: lines * LINE_HEIGHT + 2 * PADDING,
               lineHeight: LINE_HEIGHT,

@@ -111,6 +111,8 @@ test("the top row, a score under the line and Tibet each get their own kind of r
   await expect(screen).toContainText("不公布一分一段表");
   await expect(page.getByTestId("college-card").first()).toBeVisible();
   await expect(page.getByRole("radio")).toHaveCount(0);
+  await back(page);
+  await expect(screen).toContainText(/不分冲稳保.*查看报告/);
 });
 
 test("a second tab waits for the first, then takes over", async ({
