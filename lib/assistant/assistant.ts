@@ -1,5 +1,3 @@
-import pick from "lodash/pick";
-
 import { createMajorSearch } from "@/lib/search/majors";
 
 import type { Answer } from "./answer";
@@ -29,19 +27,8 @@ async function loadLibrary(source: Source): Promise<Library> {
     source.qaSearch(),
   ]);
   // Colleges are stored with each answer, so they go without their search keys.
-  const colleges = listed.all.map((college) =>
-    pick(
-      college,
-      "id",
-      "name",
-      "provinceCode",
-      "city",
-      "type",
-      "tags",
-      "ownership",
-      "level",
-      "parentId",
-    ),
+  const colleges = listed.all.map(
+    ({ pinyin, formerNames, aliases, ...college }) => college,
   );
   return {
     lexicon: createLexicon({

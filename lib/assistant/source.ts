@@ -18,7 +18,10 @@ export interface CollegeFacts extends SearchableCollege {
 /** The reference data that the assistant reads. */
 export interface Source {
   /** `all` has the best known first. */
-  colleges(): Promise<{ all: College[]; nameSearch(): NameSearch<College> }>;
+  colleges(): Promise<{
+    all: SearchableCollege[];
+    nameSearch(): NameSearch<College>;
+  }>;
   majors(): Promise<Major[]>;
   qaEntries(): Promise<QaEntry[]>;
   qaSearch(): Promise<QaSearch>;

@@ -1,10 +1,10 @@
 import sortBy from "lodash/sortBy";
 import uniqBy from "lodash/uniqBy";
-import MiniSearch from "minisearch";
 
 import { findProvince, PROVINCES } from "@/lib/admission/provinces";
 import { tidy } from "@/lib/input/tidy";
 
+import { createBm25 } from "./bm25";
 import { analyse, createJudge } from "./confidence";
 import { phraseOf } from "./overlap";
 import type { Homophones, QaEntry } from "./qa";
@@ -43,16 +43,10 @@ const NAMED_PROVINCE = new RegExp(
   `(${PROVINCES.map(({ name }) => name).join("|")})(?!大学)`,
 );
 
-/**
- * MiniSearch's tree scans a node's branches one by one, and Chinese gives its root over a thousand,
- * which takes Hermes seconds. Spelled in hex, a node has at most sixteen.
- */
-function inHex(term: string): string {
-  let hex = "";
-  for (let at = 0; at < term.length; at++)
-    hex += term.charCodeAt(at).toString(16).padStart(4, "0");
-  return hex;
-}
+const HEADING_WEIGHT = 0.6;
+
+const termsOf = (wording: string) =>
+  wording.split(" ").flatMap((clause) => [...phraseOf(clause).terms]);
 
 /**
  * BM25 draws up a shortlist. Its scores do not tell whether the best entry is any good, so each
@@ -65,25 +59,19 @@ export function createQaSearch(
   const documents = entries.map(analyse);
   const judge = createJudge(documents);
   const respell = createRespeller(entries, homophones);
-  const index = new MiniSearch({
-    fields: ["heading", "asks"],
-    // A high k, as a word that recurs across an entry's phrasings is its subject.
-    searchOptions: { bm25: { k: 4, b: 0.5, d: 0 }, boost: { heading: 0.6 } },
-    tokenize: (text) =>
-      text.split(" ").flatMap((clause) => [...phraseOf(clause).terms]),
-    processTerm: inHex,
-  });
-  index.addAll(
-    documents.map(({ heading, asks }, id) => ({ id, heading, asks })),
+  const scoreHeadings = createBm25(
+    documents.map(({ heading }) => termsOf(heading)),
   );
+  const scoreAsks = createBm25(documents.map(({ asks }) => termsOf(asks)));
 
   function shortlist(wording: string, provinceCode: string | undefined) {
-    const hits = index.search(wording).flatMap(({ id, score, queryTerms }) => {
-      const document = documents[id as number];
-      const only = document?.entry.provinceCode;
-      // MiniSearch multiplies by the number of terms matched, which would favour 怎么 and 什么.
-      const bm25 = score / queryTerms.length;
-      return document && (!only || only === provinceCode)
+    const terms = termsOf(wording);
+    const inHeadings = scoreHeadings(terms);
+    const inAsks = scoreAsks(terms);
+    const hits = documents.flatMap((document, at) => {
+      const only = document.entry.provinceCode;
+      const bm25 = HEADING_WEIGHT * (inHeadings[at] ?? 0) + (inAsks[at] ?? 0);
+      return bm25 > 0 && (!only || only === provinceCode)
         ? [{ document, bm25 }]
         : [];
     });
