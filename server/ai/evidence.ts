@@ -32,7 +32,7 @@ export function scopeOf({
 }
 
 /** A figure that our own text gives and no card does: the span of a college's fees, or a rule's number. */
-function factOfOwnText({ figure: { kind, value }, scope }: Claim): Fact {
+function factOfOwnText({ figure: { kind, value }, scope, near }: Claim): Fact {
   const [collegeId] = scope.colleges.flat();
   const year = scope.years === "any" ? undefined : scope.years[0];
   if (collegeId && String(scope.owners) === "college")
@@ -45,7 +45,8 @@ function factOfOwnText({ figure: { kind, value }, scope }: Claim): Fact {
       major: scope.majors?.[0],
       plan: scope.plan,
     };
-  return { owner: "general", kind, value };
+  const province = near.findLast((mention) => mention.type === "province");
+  return { owner: "general", kind, value, provinceCode: province?.code };
 }
 
 /** Gathers the facts behind one answer. Nothing that a model wrote is ever added. */
@@ -114,6 +115,7 @@ export function createEvidence(
             owner: "candidate",
             kind: token.kind,
             value: token.value,
+            isTyped: true,
           });
       }
     },

@@ -22,6 +22,8 @@ export interface Fact {
   stream?: Stream;
   year?: number;
   batch?: string;
+  /** Taken from the question, where it may be hearsay. */
+  isTyped?: boolean;
   /** A college's reference rank, which belongs to no one year. */
   isMean?: boolean;
   /** The ranks that go with this score, or the score that goes with this rank. */

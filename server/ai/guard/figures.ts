@@ -21,7 +21,7 @@ const NOT_A_WORD = "(?!一[本般直定些样起批段带线])(?!二[本批段])
 const ARABIC = String.raw`\d+(?:\.\d+)?(?:(?:[万千百]|[wk](?![a-z]))(?:零?\d+[千百]?|${NOT_A_WORD}[${DIGIT}][千百]?)*)?`;
 const CHINESE = `[${DIGIT}十](?:${NOT_A_WORD}[零〇幺${DIGIT}十百千万])*(?:点[零${DIGIT}]+万)?`;
 const UNIT =
-  "分(?![钟之数别析配类布流校院档])|个?(?:位次|名次)(?![是为约在:]?[\\d第前])|名(?![额校牌单])|位(?![于置次])|人(?![间寝民])|[美欧港]?元|块|%|个百分点|成(?![绩为本功立])";
+  "分(?![钟之数别析配类布流校院档])|个?(?:位次|名次)(?![是为约在:]?[\\d第前])|名(?![额校牌单])|位(?![于置次])|人(?![间寝民])|[美欧港]?元|块|%|个百分点|倍|成(?![绩为本功立])";
 const NUMBER = new RegExp(
   `(?<sign>百分之|[¥$])?(?<numeral>${ARABIC}|${CHINESE})(?<more>[多余几来+]万?)?(?<unit>${UNIT})?`,
   "g",
@@ -42,13 +42,14 @@ const RIGHT_AFTER_CUE =
 const COUNTED =
   /^(?:[所个家门项种条篇字亩天]|公里|学分|学时|小时|分钟|年|周年)/;
 const COUNTED_IF_SMALL =
-  /^[月日号次岁周点时倍档批轮组类本段科级志线星些般直定样起]/;
+  /^[月日号次岁周点时档批轮组类本段科级志线星些般直定样起]/;
 /** Elite programmes, and the helpline and emergency numbers. */
 const NAMES = new Set([985, 211, 12356, 110, 120]);
+const PER_CENT_IN: Record<string, number> = { 成: 10, 倍: 100 };
 const RANGE = /^(?:[-~–—]+|到|至)$/;
 
 function kindOfUnit(unit: string): Kind {
-  if (/%|百分|成/.test(unit)) return "share";
+  if (/%|百分|成|倍/.test(unit)) return "share";
   if (/[元块¥$]/.test(unit)) return "fee";
   return unit === "分" ? "score" : "rank";
 }
@@ -91,7 +92,7 @@ function isIdiom(
   before: string,
   after: string,
 ): boolean {
-  if (unit === "成") return numeral === "一";
+  if (unit === "成" || unit === "倍") return numeral === "一";
   if (unit === "分")
     return (
       /^[一十]$/.test(numeral) && !/[高低差多少涨降超][出了]?$/.test(before)
@@ -160,7 +161,7 @@ export function readFigures(text: string, sentence: string): Figure[] {
       {
         start,
         end,
-        value: unit === "成" ? value * 10 : value,
+        value: value * (PER_CENT_IN[unit] ?? 1),
         kind: unit
           ? kindOfUnit(unit)
           : kindOfCue(before.slice(previous ? spanOf(previous).end : 0)),

@@ -1,3 +1,5 @@
+import { LATEST_YEAR } from "@/lib/admission/years";
+
 import type { Claim } from "./claim";
 import type { Fact } from "./fact";
 import { states } from "./figures";
@@ -18,7 +20,7 @@ const DOWN =
 const DIRECTION = new RegExp(`(?<up>${UP})|${DOWN}`, "g");
 const MARGIN = /差|余量|余地|富余|空间|优势|波动|浮动|变化|梯度|留|拉开/;
 const CHANGES =
-  /涨|升|降|跌|回落|[前后]移|前进|后退|提[高前]|增|减|波动|浮动|变化/;
+  /涨|升|降|跌|回落|走[高低]|[前后]移|前进|后退|提[高前]|增|减|波动|浮动|变化/;
 /** Of a rank, these may mean the number or the place. */
 const TWO_WAYS = /[多少增减涨跌]/;
 
@@ -32,7 +34,7 @@ const has = (mentions: Mention[], ...types: Mention["type"][]) =>
   mentions.some(({ type }) => types.includes(type));
 
 /** The pairs of facts that a difference may be between, and whether the text says which comes first. */
-function pairsOf(
+export function pairsOf(
   claim: Claim,
   facts: readonly Fact[],
 ): { pairs: Pair[]; isOrdered: boolean } {
@@ -49,15 +51,24 @@ function pairsOf(
   const colleges = scope.colleges.flat();
   const others = scope.recent.flat();
   const anyYear: Claim = { ...claim, scope: { ...scope, years: "any" } };
-  const dated = has(near, "year") ? claim : anyYear;
+  const means = has(near, "year")
+    ? []
+    : factsOfCollege(claim, colleges, facts).filter(({ isMean }) => isMean);
   const lines = [
-    ...(has(near, "controlLine") ? [] : linesOfCollege(dated, colleges, facts)),
-    ...(has(object, "college", "pronoun") ? [] : controlLinesOf(dated, facts)),
+    ...(has(near, "controlLine")
+      ? []
+      : [...linesOfCollege(claim, colleges, facts), ...means]),
+    ...(has(object, "college", "pronoun") ? [] : controlLinesOf(claim, facts)),
   ];
   const candidate = facts.filter(
-    (fact) => fact.owner === "candidate" && isOfKind(figure, fact),
+    (fact) =>
+      fact.owner === "candidate" &&
+      isOfKind(figure, fact) &&
+      // The rank that a score had in an earlier year is not set against a later year's line.
+      (scope.years === "any" ||
+        [undefined, LATEST_YEAR, ...scope.years].includes(fact.year)),
   );
-  const rivals = cross(linesOfCollege(dated, others, facts), lines).filter(
+  const rivals = cross(linesOfCollege(claim, others, facts), lines).filter(
     ([a, b]) => a.collegeId !== b.collegeId && a.year === b.year,
   );
   const history = [
@@ -84,8 +95,9 @@ function pairsOf(
     const majors = subject.flatMap((mention) =>
       mention.type === "major" ? mention.names : [],
     );
+    const plan = subject.findLast((mention) => mention.type === "plan")?.plan;
     const own = linesOfCollege(
-      { ...dated, scope: { ...dated.scope, majors } },
+      { ...claim, scope: { ...scope, majors, plan } },
       colleges,
       facts,
     );
@@ -94,7 +106,7 @@ function pairsOf(
     );
     return {
       pairs:
-        majors.length > 0
+        majors.length > 0 || plan
           ? withinCollege
           : [...withinCollege, ...cross(candidate, lines)],
       isOrdered: true,
@@ -113,7 +125,11 @@ function pairsOf(
   const overTime = changes.filter(([a, b]) =>
     since ? b.year === since : (a.year ?? 0) > (b.year ?? 0),
   );
-  if (CHANGES.test(lead)) return { pairs: overTime, isOrdered: true };
+  if (
+    CHANGES.test(lead) ||
+    (since && has(subject, "college", "pronoun", "line"))
+  )
+    return { pairs: overTime, isOrdered: true };
   return {
     pairs: [...overTime, ...cross(candidate, lines), ...(pivot ? [] : rivals)],
     isOrdered: pivot !== undefined,
@@ -121,7 +137,9 @@ function pairsOf(
 }
 
 /** 1 when the subject's number is said to be the greater, -1 the smaller, and 0 when it is not said. */
-function signOf({ lead }: Claim, { kind }: Fact): number {
+export function signOf({ lead }: Claim, { kind }: Fact): number {
+  if (kind === "score" && /[-−+]$/.test(lead))
+    return lead.endsWith("+") ? 1 : -1;
   const word = [...lead.matchAll(DIRECTION)].at(-1);
   if (!word || (kind === "rank" && TWO_WAYS.test(word[0]))) return 0;
   return (word.groups?.up ? 1 : -1) * (kind === "rank" ? -1 : 1);

@@ -90,6 +90,15 @@ describeRealData("the guard", (db) => {
     ).toBe("武汉大学很难。郑州大学居中。它是211。");
   });
 
+  it("withholds English prose and a runaway sentence, but not a term", () => {
+    expect(
+      rule("Its cutoff was 600 points. 保研要看 GPA 和 CET 成绩。").shown,
+    ).toBe(" 保研要看 GPA 和 CET 成绩。");
+    expect(rule(`${"先看位次，".repeat(200)}。请核对章程。`).shown).toBe(
+      "请核对章程。",
+    );
+  });
+
   it("leaves no stray asterisks around a withheld sentence", () => {
     expect(rule("**结论：可以报。你一定能上！**请核对章程。").shown).toBe(
       "**结论：可以报**。请核对章程。",

@@ -1,17 +1,19 @@
 import type { Standing } from "@/lib/assistant/answer";
 
 import type { Claim } from "./claim";
+import { comparesWrongly, misjudgesBudget } from "./comparisons";
 import type { Fact } from "./fact";
 import { isRuleOfThumb, isTrueGap } from "./gaps";
 import { createBoldMender, createTableReader, disarm } from "./markdown";
 import type { Vocabulary } from "./mentions";
+import { isSober } from "./outlook";
 import { toPlain } from "./plain";
 import { promisesAdmission } from "./promises";
 import { readClaims } from "./read-claims";
 import { isMisplaced } from "./relations";
 import { carryOver, type Scope } from "./scope";
 import { createSentenceSplitter } from "./sentences";
-import { isSupported } from "./support";
+import { isSupported, placeMajor } from "./support";
 import { overrates } from "./verdicts";
 
 /** What the guard checks against. It may grow while the model writes, as tools are called. */
@@ -24,12 +26,31 @@ export interface Evidence {
 
 type Ruling = { type: "text"; text: string } | { type: "withheld" };
 
-/** The guard reads no English numerals, so it lets none through. */
-const ENGLISH_NUMERAL = /hundred|thousand/;
+/** The model is told to write Chinese, which is all that the guard reads. Names and terms are shorter than this. */
+const ENGLISH = /hundred|thousand|(?:\b[a-z][a-z']*[ ,]+){2}[a-z]/i;
+
+/** Only a model that is stuck in a loop writes more, and reading it would hold up every other stream. */
+const LONGEST_SENTENCE = 600;
 
 function holds(claim: Claim, closing: Scope, facts: readonly Fact[]): boolean {
   if (isSupported(claim, facts)) return !isMisplaced(claim, closing, facts);
   return isTrueGap(claim, facts) || isRuleOfThumb(claim);
+}
+
+function agreesWith(
+  { facts, standings }: Evidence,
+  read: ReturnType<typeof readClaims>,
+): boolean {
+  const claims = read.claims.map((claim) => placeMajor(claim, facts));
+  const comparisons = read.comparisons.map((claim) => placeMajor(claim, facts));
+  return (
+    claims.every((claim) => holds(claim, read.scope, facts)) &&
+    !comparisons.some((claim) => comparesWrongly(claim, facts)) &&
+    ![...claims, ...comparisons].some((claim) =>
+      misjudgesBudget(claim, facts),
+    ) &&
+    !read.remarks.some((remark) => overrates(...remark, standings))
+  );
 }
 
 /** Checks a model's text a sentence at a time. `opening` is what the question was about. */
@@ -42,18 +63,17 @@ export function createGuard(evidence: Evidence, opening: Scope) {
   let isCollegeHidden = false;
 
   function rule(sentence: string): Ruling[] {
+    if (sentence.length > LONGEST_SENTENCE) return [{ type: "withheld" }];
     const text = disarm(mendBold(readTable(sentence)));
     const plain = toPlain(text);
     const read = readClaims(plain, scope, evidence.vocabulary);
     const isSound =
+      !ENGLISH.test(text) &&
       !promisesAdmission(plain) &&
-      !ENGLISH_NUMERAL.test(plain) &&
-      !read.remarks.some((remark) =>
-        overrates(...remark, evidence.standings),
-      ) &&
+      isSober(plain, read) &&
       // After a withheld sentence about another college, 它 would point at the wrong one.
       !(isCollegeHidden && read.leansOnContext) &&
-      read.claims.every((claim) => holds(claim, read.scope, evidence.facts));
+      agreesWith(evidence, read);
 
     if (!isSound) {
       isCollegeHidden ||=

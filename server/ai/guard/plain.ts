@@ -13,6 +13,7 @@ export function toPlain(sentence: string): string {
       )
       .normalize("NFKC")
       .toLowerCase()
+      .replace(/五五开|对半开|一半一半/g, "50%")
       .replace(/(?<!\d)\s+|\s+(?!\d)/g, "")
       .replace(
         new RegExp(`[零${FORMAL}]{2,}|[${FORMAL}](?=[万千百])|[萬兩]`, "g"),

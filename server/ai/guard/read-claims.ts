@@ -1,6 +1,8 @@
 import type { Claim } from "./claim";
 import { type Clause, splitClauses } from "./clauses";
+import { kindCompared, readComparison } from "./comparisons";
 import type { Figure } from "./figures";
+import { addsTo, dealOut } from "./lists";
 import {
   type Mention,
   readTokens,
@@ -10,7 +12,6 @@ import {
 import { isOwner, ownersOf, partnerOf } from "./owners";
 import { narrow, type Scope } from "./scope";
 
-const LISTS = /^(?:[、和与及跟/~–—-]|以及|至|到|vs)$/;
 /** The candidate in 郑大比你高 is no subject, so the next clause is still about 郑大. */
 const MAKES_OBJECT =
   /(?:[对比于离距给和与跟帮按以出过]|适合|建议|推荐|领先|落后)$/;
@@ -20,13 +21,6 @@ const NAMES_AFTERWARDS =
 
 const isCollege = ({ type }: Token) => type === "college" || type === "pronoun";
 const isMention = (token: Token): token is Mention => token.type !== "figure";
-
-function addsTo(last: Mention, next: Mention, sentence: string): boolean {
-  const link = sentence.slice(last.end, next.start);
-  return last.type === next.type
-    ? LISTS.test(link)
-    : [last.type, next.type].sort().join() === "major,plan";
-}
 
 /** What the clause after an object goes back to. 武大比郑大难考 goes on about 武大, while 推荐郑大 turns to 郑大. */
 function subjectOf(
@@ -70,44 +64,6 @@ function namedAfterwards(
   return named.every(isMention) ? named : [];
 }
 
-/** Hands the members of 郑大和武大, or of 2023和2024年, to their figures in turn. */
-function dealOut(claims: Claim[]): Claim[] {
-  return claims.map((claim) => {
-    function share<Member>(
-      list: readonly Member[],
-      isShared: (other: Scope) => boolean,
-      isOuter: boolean,
-    ) {
-      const peers = claims.filter(
-        ({ scope, figure }) =>
-          isShared(scope) &&
-          (figure.kind ?? claim.figure.kind) ===
-            (claim.figure.kind ?? figure.kind),
-      );
-      if (
-        list.length < 2 ||
-        claim.figure.isInRange ||
-        peers.length < list.length
-      )
-        return list;
-      const at = peers.indexOf(claim);
-      const each = isOuter ? Math.floor(peers.length / list.length) : 1;
-      const turn = isOuter ? Math.floor(at / each) : at % list.length;
-      return turn < list.length ? list.slice(turn, turn + 1) : list;
-    }
-    const { colleges, years } = claim.scope;
-    const scope = {
-      ...claim.scope,
-      colleges: share(colleges, (other) => other.colleges === colleges, true),
-      years:
-        years === "any"
-          ? years
-          : share(years, (other) => other.years === years, false),
-    };
-    return { ...claim, scope };
-  });
-}
-
 /** Reads a plain sentence in the scope that the text before it left. */
 export function readClaims(
   sentence: string,
@@ -119,6 +75,7 @@ export function readClaims(
   const claims: Claim[] = [];
   /** The clauses that point at a college, each with its scope. */
   const remarks: [clause: string, scope: Scope][] = [];
+  const comparisons: Claim[] = [];
   let scope = carried;
   let outsideAside: Scope | undefined;
   let subject: Partial<Scope> | undefined;
@@ -147,11 +104,14 @@ export function readClaims(
         mention.refersTo === "several" && earlier.filter(isCollege).length === 1
       );
     // A major that is only praised in passing does not own the figures of later clauses.
-    const isTopic = /^[类)]?(?:专业|方面)?(?:[,:。]|$)/.test(
+    const isTopic = /^[类)]?(?:专业|方面)?(?:的话)?(?:[,:。]|$)/.test(
       sentence.slice(mention.end),
     );
     return (
-      mention.type === "major" && !isTopic && clause.tokens.every(isMention)
+      mention.type === "major" &&
+      !isTopic &&
+      clause.tokens.every(isMention) &&
+      !kindCompared(sentence.slice(clause.start, clause.end))
     );
   }
 
@@ -198,17 +158,18 @@ export function readClaims(
       if (scope.isYearRelative && owners.includes("candidate"))
         scope = { ...scope, years: [], isYearRelative: false };
     }
-    if (near.some(isCollege))
-      remarks.push([
-        sentence.slice(clause.start, clause.end),
-        { ...scope, ...subject },
-      ]);
+    const text = sentence.slice(clause.start, clause.end);
+    if (near.some(isCollege)) remarks.push([text, { ...scope, ...subject }]);
+    if (clause.tokens.every(isMention))
+      comparisons.push(...readComparison(sentence, clause, { scope, near }));
   }
 
   resume();
   return {
     claims: dealOut(claims),
+    comparisons,
     remarks,
+    tokens,
     scope,
     leansOnContext: tokens.find(isCollege)?.type === "pronoun",
   };

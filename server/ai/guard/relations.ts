@@ -19,6 +19,8 @@ const IS_THE_LINE =
   /(?:线|最低分|最低位次)(?:正好|刚好|恰好|[就也正])*[是为](?:你\p{L}{0,3}的)$/u;
 const WARNS =
   /[不没难差低高悬远冲别但而却]|风险|落后|靠后|无法|很小|渺茫|距离|误|虽|\d\D+\d/;
+const DENIES_RUMOUR =
+  /^.{0,8}[”"]这?[的种个](?:说法|传言),?[并是]?(?:不(?!错)|没有?[依根]据|错)/;
 const SUBJECT_SCORE = /语文|数学|英语|外语|化学|生物|单科/;
 
 const nearness = ({ kind, value }: Fact) => 4 * leewayOf(kind, value);
@@ -29,6 +31,7 @@ function relationOf({
   sentence,
   lead,
 }: Claim): ((ahead: number, line: Fact) => boolean) | undefined {
+  if (DENIES_RUMOUR.test(sentence.slice(figure.end))) return undefined;
   if (LINE_IS_HIGHER.test(lead)) return (ahead) => ahead < 0;
   if (LINE_IS_LOWER.test(lead)) return (ahead) => ahead > 0;
   if (IS_THE_LINE.test(lead)) return (ahead) => ahead === 0;

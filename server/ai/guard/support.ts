@@ -1,3 +1,5 @@
+import uniq from "lodash/uniq";
+
 import { DATA_YEARS, LATEST_YEAR } from "@/lib/admission/years";
 
 import type { Claim } from "./claim";
@@ -113,6 +115,28 @@ function isStatedBy({ figure }: Claim, fact: Fact): boolean {
   return states(figure, fact.value, leewayOf(fact.kind, fact.value));
 }
 
+/** 两年都在640分以上 has to hold in each year, and to be close in only one. */
+function isBoundOf(
+  claim: Claim,
+  ids: readonly string[],
+  facts: readonly Fact[],
+): boolean {
+  const { scope, figure } = claim;
+  if (figure.hedge !== "above" && figure.hedge !== "below") return false;
+  const years = scope.years.length > 0 ? scope.years : "any";
+  const lines = linesOfCollege(
+    { ...claim, scope: { ...scope, years } },
+    ids,
+    facts,
+  );
+  return (
+    lines.some((fact) => isStatedBy(claim, fact)) &&
+    lines.every(
+      ({ value }) => value > figure.value === (figure.hedge === "above"),
+    )
+  );
+}
+
 function holdsForColleges(claim: Claim, facts: readonly Fact[]): boolean {
   const { scope, figure } = claim;
   const holds = (ids: readonly string[] | "any", years = scope.years) =>
@@ -134,7 +158,10 @@ function holdsForColleges(claim: Claim, facts: readonly Fact[]): boolean {
       : listed.map((year) => [year]);
   return (
     scope.colleges.length > 0 &&
-    scope.colleges.every((ids) => years.every((year) => holds(ids, year)))
+    scope.colleges.every(
+      (ids) =>
+        years.every((year) => holds(ids, year)) || isBoundOf(claim, ids, facts),
+    )
   );
 }
 
@@ -166,16 +193,33 @@ function holdsInGeneral(claim: Claim, facts: readonly Fact[]): boolean {
   const isAboutCollege =
     claim.isCollegeNamed ||
     (scope.colleges.length > 0 && !GENERALISES.test(sentence));
+  const held = facts.filter(
+    (fact) =>
+      fact.owner === "general" &&
+      isOfKind(claim.figure, fact) &&
+      isOfPlace(claim, fact),
+  );
+  // A province with a figure of its own does not take the usual one.
+  const own = near.some(({ type }) => type === "province")
+    ? held.filter(({ provinceCode }) => provinceCode)
+    : [];
   return (
     !isPersonal &&
     !isAboutCollege &&
-    facts.some(
-      (fact) =>
-        fact.owner === "general" &&
-        isOfKind(claim.figure, fact) &&
-        isStatedBy(claim, fact),
-    )
+    (own.length > 0 ? own : held).some((fact) => isStatedBy(claim, fact))
   );
+}
+
+/** Before any college is named, a major is that of the one college whose majors are on a card. */
+export function placeMajor(claim: Claim, facts: readonly Fact[]): Claim {
+  const { scope } = claim;
+  if (scope.colleges.length > 0 || !scope.majors) return claim;
+  const ids = uniq(
+    facts.flatMap(({ major, collegeId }) => (major && collegeId) || []),
+  );
+  return ids.length === 1
+    ? { ...claim, scope: { ...scope, colleges: [ids] } }
+    : claim;
 }
 
 /** Whether a fact of the claim's owner, year and kind has its figure. */
