@@ -7,10 +7,11 @@ import { staysOnDevice } from "@/lib/ai/history";
 import type { Answer, Card } from "@/lib/assistant/answer";
 import type { Context } from "@/lib/assistant/context";
 import { answerToText } from "@/lib/assistant/plain-text";
-import type { Question } from "@/lib/assistant/question";
+import type { Candidate, Question } from "@/lib/assistant/question";
 
 import type { Briefing } from "./converse";
 import { createEvidence, scopeOf } from "./evidence";
+import { isInPool } from "./facts";
 import { rebuildReport } from "./listed-report";
 import { askPrompt } from "./prompts";
 import type { Reference } from "./reference";
@@ -20,12 +21,32 @@ import { createTools, type LookUp } from "./tools";
 const MAX_LOOK_UPS = 6;
 const MAX_MATERIAL_LENGTH = 4000;
 
-/** Cut at a line's end, so that no figure is halved. */
+/** Without the unknown names that it quotes, and cut at a line's end, so that no figure is halved. */
 function materialOf(answer: Answer): string {
-  const text = answerToText(answer);
+  const text = answer.question.ambiguities
+    .filter(({ options }) => options.length === 0)
+    .reduce(
+      (quoting, { typed }) => quoting.replaceAll(`「${typed}」`, "这个校名"),
+      answerToText(answer),
+    );
   return text.length > MAX_MATERIAL_LENGTH
     ? text.slice(0, text.lastIndexOf("\n", MAX_MATERIAL_LENGTH) + 1)
     : text;
+}
+
+/**
+ * A band on a card reads as the candidate's own. So colleges are never rated by a score that the
+ * model chose, nor by the candidate's score in another province or track.
+ */
+function ratingOnly(own: Candidate, question: Question): Question {
+  if (question.intent === "rank") return question;
+  const { score, rank, lineGap }: Candidate = isInPool(own, question.candidate)
+    ? own
+    : {};
+  return {
+    ...question,
+    candidate: { ...question.candidate, score, rank, lineGap },
+  };
 }
 
 async function contextOf(
@@ -88,9 +109,13 @@ export async function briefOnQuestion(
       words.filter(Boolean).join("，"),
       known,
     );
+    const question = ratingOnly(bare.candidate, {
+      ...understood,
+      ...pose(understood),
+    });
     return adopt(
       await assistant.answer(
-        { ...understood, aspect: undefined, ...pose(understood) },
+        { ...question, aspect: undefined, ...pose(question) },
         known,
       ),
     );
@@ -100,7 +125,7 @@ export async function briefOnQuestion(
   const asides: (Question | undefined)[] = [
     { ...bare, intent: "rank" },
     { ...bare, intent: "controlLine" },
-    context.previous,
+    context.previous && ratingOnly(bare.candidate, context.previous),
   ];
   for (const aside of asides)
     if (aside)

@@ -14,6 +14,17 @@ function streamOf(track: Track): Stream | undefined {
   return track === "physics" || track === "science" ? "science" : "arts";
 }
 
+/** Whether a province and track are those in which the candidate competes. */
+export function isInPool(
+  own: Candidate,
+  { provinceCode, track }: Pick<Candidate, "provinceCode" | "track">,
+): boolean {
+  return (
+    provinceCode === own.provinceCode &&
+    (!track || streamOf(track) === streamOf(own.track ?? track))
+  );
+}
+
 type Subject = Omit<Fact, "kind" | "value">;
 
 /** No fact at all for a figure that is not held. */
@@ -80,9 +91,7 @@ function factsOfRanks(
     const holdsCandidate =
       score === candidate.score || (band[0] <= slipRank && slipRank <= band[1]);
     const isOwn =
-      holdsCandidate &&
-      provinceCode === candidate.provinceCode &&
-      streamOf(track) === streamOf(candidate.track ?? track);
+      holdsCandidate && isInPool(candidate, { provinceCode, track });
     const row: Subject = {
       owner: isOwn ? "candidate" : "table",
       provinceCode,

@@ -153,6 +153,30 @@ describeRealData("a grounded answer", () => {
     );
     expect(await ask()).toMatchObject({ text: "", withheld: 2 });
   });
+
+  it.each([
+    ["lines", { colleges: ["郑州大学 640分"] }],
+    ["lines", { colleges: ["郑州大学"], province: "新疆" }],
+    ["lines", { colleges: ["郑州大学"], track: "历史类" }],
+    ["compare", { colleges: ["郑州大学", "武汉大学 位次3000"] }],
+  ])("rates no college for another candidate on %s %j", async (name, input) => {
+    server.model.script({ toolCalls: [[name, input]] }, "郑州大学可以保底。");
+    const answer = await ask();
+    expect(answer).toMatchObject({ text: "", withheld: 1 });
+    const standings = answer.cards
+      .flatMap(({ rows }) => rows)
+      .filter(({ college }) => college?.name === "郑州大学")
+      .flatMap(({ standing }) => standing ?? []);
+    expect(new Set(standings)).toEqual(new Set(["match"]));
+  });
+
+  it("keeps an unknown college's name, as typed, out of the instructions", async () => {
+    server.model.script("请核对校名。");
+    await ask({ question: "承诺录取大学怎么样" });
+    const [instructions] = server.model.calls[0].body.messages;
+    expect(instructions.content).toContain("没有找到这个校名");
+    expect(instructions.content).not.toContain("录取大学");
+  });
 });
 
 describe("a model that misbehaves", () => {
