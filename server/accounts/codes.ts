@@ -12,7 +12,7 @@ import type { ServerContext } from "@/server/context";
 import { DAY, HOUR, MINUTE, NOW, secondsFromNow } from "@/server/database/time";
 import { keyedHash } from "@/server/keyed-hash";
 import { callerOf } from "@/server/limits/caller";
-import type { Limit } from "@/server/limits/counters";
+import { EVERYBODY, type Limit } from "@/server/limits/counters";
 import { Refusal } from "@/server/refusal";
 
 const GUESSES_PER_CODE = 5;
@@ -72,12 +72,26 @@ export function createCodes(
       await counters.enforce(RESEND_WAIT, address.value);
       await counters.enforce(SENDS_PER_ADDRESS, address.value);
       if (address.kind === "mobile")
-        await counters.enforce(smsBudget, "everyone");
+        await counters.enforce(smsBudget, EVERYBODY);
 
       const code = String(randomInt(10 ** CODE_LENGTH)).padStart(
         CODE_LENGTH,
         "0",
       );
+      try {
+        await deliver(address, code);
+      } catch (err) {
+        request.log.error({ err }, `could not send a code by ${address.kind}`);
+        await counters.giveBack(RESEND_WAIT, address.value);
+        await counters.giveBack(SENDS_PER_ADDRESS, address.value);
+        // A gateway that timed out may have sent the text, and will bill for it.
+        const isTimeOut = err instanceof Error && err.name === "TimeoutError";
+        if (address.kind === "mobile" && !isTimeOut)
+          await counters.giveBack(smsBudget, EVERYBODY);
+        throw new Refusal("unavailable", "The code could not be sent.");
+      }
+
+      // Stored only now, so that a failed send leaves the earlier code working.
       const row = {
         key: hash(address.value),
         code_hash: hash(address.value, code),
@@ -89,15 +103,6 @@ export function createCodes(
         .values(row)
         .onConflict((conflict) => conflict.column("key").doUpdateSet(row))
         .execute();
-
-      try {
-        await deliver(address, code);
-      } catch (err) {
-        request.log.error({ err }, `could not send a code by ${address.kind}`);
-        await counters.giveBack(RESEND_WAIT, address.value);
-        await counters.giveBack(SENDS_PER_ADDRESS, address.value);
-        throw new Refusal("unavailable", "The code could not be sent.");
-      }
     },
 
     /** Uses the code up, or turns the call down. */

@@ -1,6 +1,6 @@
 import type { ServerContext } from "@/server/context";
 import { DAY } from "@/server/database/time";
-import type { Limit } from "@/server/limits/counters";
+import { EVERYBODY, type Limit } from "@/server/limits/counters";
 import { Refusal } from "@/server/refusal";
 
 /** A Pro member is counted by purchase, wherever they call from; anybody else by network address. */
@@ -11,7 +11,6 @@ interface Spender {
 
 /** Whatever the settings say, it takes this many callers to empty the budget. */
 const FEWEST_CALLERS = 20;
-const EVERYBODY = "all";
 
 /** Counts calls, each of which is bounded in steps and tokens. */
 export function createBudget({ settings, counters }: ServerContext) {

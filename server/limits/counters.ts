@@ -12,36 +12,34 @@ export interface Limit {
   windowSeconds: number;
 }
 
+/** The subject of a limit that all callers share. */
+export const EVERYBODY = "all";
+
 /** Counts in PostgreSQL, so that a limit holds across instances and restarts. */
 export interface Counters {
-  /** Adds `amount` if it fits, and nothing if it does not. */
+  /** Counts one more use, unless the limit is reached. */
   take(
     limit: Limit,
     subject: string,
-    amount?: number,
   ): Promise<{ granted: boolean; retryAfterSeconds: number }>;
   /** Takes one, or turns the call down. */
   enforce(limit: Limit, subject: string): Promise<void>;
-  /** Returns what was taken and not used. */
-  giveBack(limit: Limit, subject: string, amount?: number): Promise<void>;
+  /** Returns one that was taken and not used. */
+  giveBack(limit: Limit, subject: string): Promise<void>;
 }
 
 export function createCounters(db: Db, secret: string): Counters {
   const keyOf = (limit: Limit, subject: string) =>
     `${limit.name}:${keyedHash(secret, limit.name, subject)}`;
 
-  async function add(
-    limit: Limit,
-    key: string,
-    amount: number,
-  ): Promise<boolean> {
+  async function add(limit: Limit, key: string): Promise<boolean> {
     const { rows } = await sql`
       INSERT INTO counters AS held (key, count, expires_at)
-      VALUES (${key}, ${amount}, ${secondsFromNow(limit.windowSeconds)})
+      VALUES (${key}, 1, ${secondsFromNow(limit.windowSeconds)})
       ON CONFLICT (key) DO UPDATE SET
-        count = excluded.count + CASE WHEN held.expires_at > now() THEN held.count ELSE 0 END,
+        count = 1 + CASE WHEN held.expires_at > now() THEN held.count ELSE 0 END,
         expires_at = CASE WHEN held.expires_at > now() THEN held.expires_at ELSE excluded.expires_at END
-      WHERE held.expires_at <= now() OR held.count + excluded.count <= ${limit.max}
+      WHERE held.expires_at <= now() OR held.count < ${limit.max}
       RETURNING key`.execute(db);
     return rows.length > 0;
   }
@@ -59,9 +57,9 @@ export function createCounters(db: Db, secret: string): Counters {
     return row?.seconds ?? limit.windowSeconds;
   }
 
-  const take: Counters["take"] = async (limit, subject, amount = 1) => {
+  const take: Counters["take"] = async (limit, subject) => {
     const key = keyOf(limit, subject);
-    const granted = amount <= limit.max && (await add(limit, key, amount));
+    const granted = limit.max > 0 && (await add(limit, key));
     return {
       granted,
       retryAfterSeconds: granted ? 0 : await secondsLeft(limit, key),
@@ -79,10 +77,10 @@ export function createCounters(db: Db, secret: string): Counters {
         });
     },
 
-    async giveBack(limit, subject, amount = 1) {
+    async giveBack(limit, subject) {
       await db
         .updateTable("counters")
-        .set({ count: sql`greatest(0, count - ${amount})` })
+        .set({ count: sql`greatest(0, count - 1)` })
         .where("key", "=", keyOf(limit, subject))
         .execute();
     },

@@ -159,6 +159,15 @@ describe("codes", () => {
       expect(await outcomeOf(send(address))).toBe("ok");
     },
   );
+
+  test("a failed resend leaves the earlier code working", async () => {
+    const { address, code } = await sendCode();
+    await expireAll(server, "counters");
+    server.smsGateway.isRefusing = true;
+    expect(await outcomeOf(send(address))).toBe("needsNetwork");
+    server.smsGateway.isRefusing = false;
+    expect(await outcomeOf(guess(address, code))).toBe("ok");
+  });
 });
 
 describe("an account", () => {

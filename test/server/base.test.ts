@@ -70,8 +70,13 @@ test("X-Forwarded-For is believed only from a trusted proxy", async () => {
   ]);
 });
 
-test("the day's SMS budget stops texts and leaves mail", async () => {
-  const { api } = await start({ SMS_PER_DAY: "1" });
+test("the day's SMS budget counts only texts that went out, and leaves mail", async () => {
+  const { api, smsGateway } = await start({ SMS_PER_DAY: "1" });
+  smsGateway.isRefusing = true;
+  expect(await outcomeOf(api.signIn.sendCode(newMobile()))).toBe(
+    "needsNetwork",
+  );
+  smsGateway.isRefusing = false;
   await api.signIn.sendCode(newMobile());
   expect(await outcomeOf(api.signIn.sendCode(newMobile()))).toBe("rateLimited");
   expect(await outcomeOf(api.signIn.sendCode(newEmail()))).toBe("ok");

@@ -22,8 +22,13 @@ afterAll(async () => {
   await first.stop();
 });
 
-const isGranted = async (subject, amount) =>
-  (await counters[0].take(limit, subject, amount)).granted;
+/** How many of `count` tries are granted. */
+async function take(subject, count) {
+  const takes = await Promise.all(
+    Array.from({ length: count }, () => counters[0].take(limit, subject)),
+  );
+  return takes.filter(({ granted }) => granted).length;
+}
 
 describe("counters", () => {
   test("two instances together grant exactly the limit", async () => {
@@ -38,26 +43,21 @@ describe("counters", () => {
     ).toBeGreaterThan(500);
   });
 
-  test("an amount that does not fit takes nothing, and one given back can be taken again", async () => {
-    expect(await isGranted("b", 11)).toBe(false);
-    expect(await isGranted("b", 7)).toBe(true);
-    expect(await isGranted("b", 4)).toBe(false);
-    expect(await isGranted("b", 3)).toBe(true);
-    await counters[1].giveBack(limit, "b", 2);
-    expect(await isGranted("b", 3)).toBe(false);
-    expect(await isGranted("b", 2)).toBe(true);
+  test("a refused try takes nothing, and one given back can be taken again", async () => {
+    expect(await take("b", 15)).toBe(10);
+    await counters[1].giveBack(limit, "b");
+    expect(await take("b", 3)).toBe(1);
   });
 
   test("a new window starts from nothing", async () => {
-    await isGranted("c", 10);
+    await take("c", 10);
     await expireAll(first, "counters");
-    expect(await isGranted("c", 10)).toBe(true);
-    expect(await isGranted("c", 1)).toBe(false);
+    expect(await take("c", 11)).toBe(10);
   });
 
   test("a subject is stored only as a hash, until its window is swept", async () => {
     await expireAll(first, "counters");
-    await isGranted("192.0.2.7", 1);
+    await take("192.0.2.7", 1);
     await sweep(first.db);
     const rows = await first.db.selectFrom("counters").select("key").execute();
     expect(rows).toEqual([{ key: expect.not.stringContaining("192.0.2.7") }]);
