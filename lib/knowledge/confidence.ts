@@ -1,3 +1,7 @@
+import compact from "lodash/compact";
+import meanBy from "lodash/meanBy";
+import uniq from "lodash/uniq";
+
 import { createMeasures, type Phrase, phraseOf } from "./overlap";
 import type { QaEntry } from "./qa";
 import { plainWording } from "./wording";
@@ -13,6 +17,10 @@ const WEIGHTS = {
 };
 /** For each keyword in the question that the entry never mentions. */
 const UNMET_KEYWORD = 0.93;
+/** For each premise of the entry that the question lacks: 身高不够 need not be about 警校. */
+const UNASKED_PREMISE = 0.88;
+/** A keyword in this share of an entry's phrasings is a premise of it. */
+const PREMISE_SHARE = 0.7;
 
 /** Nearly every question on our subject has one of these or a keyword. */
 const SCHOOL_WORDS = [..."学校考报录招档科读", "专业", "志愿", "毕业", "分数"];
@@ -37,6 +45,12 @@ export function analyse(entry: QaEntry) {
   return {
     entry,
     keywords,
+    premises: uniq(keywords).filter(
+      (keyword) =>
+        meanBy(compact(wordings), (wording) =>
+          Number(wording.includes(keyword)),
+        ) >= PREMISE_SHARE,
+    ),
     heading: [plainWording(entry.question), ...keywords].join(" "),
     asks,
     text,
@@ -90,7 +104,10 @@ export function createJudge(documents: readonly Analysed[]) {
         WEIGHTS.familiar * familiar;
       // In 信用卡逾期有什么后果, the part that the entry leaves uncovered is the real subject.
       const onTopic = isAboutSchool ? 1 : covered;
-      const onSubject = UNMET_KEYWORD ** keywords.filter(isUnmet).length;
+      const onSubject =
+        UNMET_KEYWORD ** keywords.filter(isUnmet).length *
+        UNASKED_PREMISE **
+          document.premises.filter((word) => !isAsked(word)).length;
       return fit * onTopic * onSubject;
     };
   };

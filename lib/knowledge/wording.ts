@@ -5,10 +5,10 @@ import { PROVINCES } from "@/lib/admission/provinces";
 
 /** The word that the search compares, then what else people say for it. */
 const SYNONYMS: Record<string, string> = {
-  什么: "啥 哪些 哪几个 是什么 什么是 是啥 啥是 啥叫 什么叫 是个啥 啥意思 什么意思 是啥意思 是什么意思 咋回事 怎么回事 是咋回事 是怎么回事 是干嘛 是干啥 是干什么 是个啥东西 是什么东西",
-  怎么: "咋 如何 怎样 咋样才",
+  什么: "啥 啥子 哪些 哪几个 是什么 什么是 是啥 啥是 啥叫 什么叫 是个啥 啥意思 什么意思 是啥意思 是什么意思 咋回事 怎么回事 是咋回事 是怎么回事 是干嘛 是干啥 是干什么 是个啥东西 是什么东西",
+  怎么: "咋 咋个 啷个 如何 怎样 咋样才",
   怎么样: "咋样 好不好 好吗",
-  怎么办: "咋办 咋整 咋弄 咋搞",
+  怎么办: "咋办 咋整 咋弄 咋搞 咋个办 啷个办",
   何时: "什么时候 啥时候 啥时 几号 哪天 哪几天 几月几号 几月份 几月 什么时间 哪一年 哪年",
   哪里: "哪儿 去哪 在哪 上哪 去哪里 在哪里 上哪儿 去哪儿 在哪儿",
   几个: "多少个",
@@ -69,6 +69,8 @@ const SYNONYMS: Record<string, string> = {
   同分: "分一样 分数一样 分数相同 一样的分",
   保底: "兜底 垫底",
   压线: "踩线 擦线 卡线",
+  警校: "公安院校 警察学校",
+  春季高考: "春考",
   近视: "戴眼镜",
   试验班: "实验班",
   和: "跟 与",
@@ -98,11 +100,15 @@ const KNOWN_WORD = new RegExp(
   "g",
 );
 
+/** 数学考了80 holds no 学考, and 高中考得差 no 中考. */
+const WORD_BEFORE_EXAM = /([数化医法文]学|高中)(?=考)/g;
+
 /** One wording for questions and entries alike. Punctuation becomes a space. */
 export function plainWording(text: string): string {
   return text
     .toLowerCase()
     .replace(/(20)?2\d年/g, "")
+    .replace(WORD_BEFORE_EXAM, "$1 ")
     .replace(KNOWN_WORD, (word) => PLAIN_WORDS.get(word) ?? word)
     .replace(/[^\u4e00-\u9fffa-z0-9+]+/g, " ")
     .trim();
