@@ -114,6 +114,11 @@ describeRealData("the assistant", (db) => {
     expect(await say("新疆单列类450能报哪些")).not.toMatch(/\d{3} 分/);
   });
 
+  test("leads with the advice when a major's description is not what was asked", async () => {
+    expect(await say("数学不好能学计算机吗")).toMatch(/^数学或物理不好/);
+    expect(await say("人工智能专业都学些啥")).toMatch(/^人工智能属于/);
+  });
+
   test("puts the helpline before everything else in the message", async () => {
     const answer = await assistant.ask("河南理科300分能上郑大吗 不想活了", {
       today,

@@ -29,6 +29,7 @@ import {
   mainLines,
   majorLinesCard,
 } from "./lines";
+import { subjectObstacles } from "./major";
 import { ASK_FIGURE, forEachPool, profileOf } from "./pools";
 import { caveats, describeStanding } from "./standing";
 import { bullets, lineOf, listed, poolName } from "./wording";
@@ -190,8 +191,13 @@ async function chanceIn(
     judgements.flatMap(({ verdict }) => verdict.notices),
     candidate,
   );
+  // A major may have no line in this track because the track cannot take it, however safe the college is.
+  const obstacles = judgements.some(({ verdict }) => verdict.majors.length > 0)
+    ? []
+    : await subjectObstacles(question, desk);
   return {
     say: [
+      ...obstacles,
       ...(isOneOfTwoTracks
         ? [`${basis}${only ? "" : "\n\n"}${findings}`]
         : [

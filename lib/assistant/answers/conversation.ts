@@ -3,6 +3,8 @@ import { DATA_YEARS } from "@/lib/admission/years";
 import type { Question } from "../question";
 import { startersFor } from "../starters";
 import type { Desk, Reply } from "./desk";
+import { clean } from "../understand/clean";
+import { OTHER_TOPIC } from "../understand/mood";
 
 const ABOUT_SOMEONE_ELSE = /孩子|儿子|女儿|闺女|娃|同学|朋友|弟弟|妹妹/;
 
@@ -62,11 +64,15 @@ export function answerSmallTalk({ text }: Question, { context }: Desk): Reply {
   };
 }
 
-export function answerOffTopic(_: Question, { context }: Desk): Reply {
+export function answerOffTopic({ text }: Question, { context }: Desk): Reply {
+  // No list of phrases catches all despair, so whatever is not understood at all gets the helpline too.
+  const isUnplaced = !OTHER_TOPIC.test(clean(text));
   return {
     stance: "unsure",
     say: [
       `抱歉，这个我可能帮不上忙，我只懂高考志愿。我可以${WHAT_I_DO}。如果问的正是这些，是我没听懂，请换个说法。`,
+      isUnplaced &&
+        "如果是心里难受，想找人说说，可以拨打心理援助热线 **12356**。",
     ],
     followUps: startersFor(context),
   };

@@ -13,7 +13,10 @@ const LOOKS_UP_A_YEAR: readonly Intent[] = ["rank", "controlLine", "cutoff"];
 
 function specialPlanWarning(text: string): string | undefined {
   const [plan] = /中外合作|合作办学|公费师范|专项|提前批|定向/.exec(text) ?? [];
-  if (!plan || new RegExp(`不(要|想|考虑|去|报).?${plan}`).test(text))
+  if (
+    !plan ||
+    new RegExp(`不(要|想|考虑|去|报)[^\\s,，。]{0,6}${plan}`).test(text)
+  )
     return undefined;
   return `${plan}单独划线，我不给它分冲稳保，**下面只是普通类**。告诉我具体学校，可以查它这一类的往年分数。`;
 }

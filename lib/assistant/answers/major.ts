@@ -144,6 +144,9 @@ export async function subjectObstacles(
   );
 }
 
+/** The confidence of a question that is almost one of an entry's own phrasings. */
+const NEAR_COPY = 0.72;
+
 export async function answerMajor(
   question: Question,
   desk: Desk,
@@ -188,11 +191,12 @@ export async function answerMajor(
       entryReplyById("tuition", desk),
       facts,
     ]);
-  const advice = sureReply(
-    searchKnowledge(question, desk),
-    isBroad ? CONFIDENT : SURE,
-  );
+  const matches = searchKnowledge(question, desk);
+  const advice = sureReply(matches, isBroad ? CONFIDENT : SURE);
   if (!advice) return facts;
+  // 数学不好能学计算机吗 asks for more than a description, so the advice is its answer.
+  if (!isBroad && !aspect && sureReply(matches, NEAR_COPY))
+    return mergeReplies([advice, facts]);
   return mergeReplies(
     isBroad && aspect !== "members"
       ? [advice, { ...facts, say: aspect ? facts.say.slice(1) : [] }]

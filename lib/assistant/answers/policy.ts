@@ -1,11 +1,13 @@
 import compact from "lodash/compact";
+import difference from "lodash/difference";
+import union from "lodash/union";
 
 import { provinceOf } from "@/lib/admission/provinces";
 import { daysUntil, nextGaokao } from "@/lib/calendar";
 import type { QaEntry } from "@/lib/knowledge/qa";
 import type { QaMatch } from "@/lib/knowledge/qa-search";
 
-import { searchBothWays, SURE } from "../knowledge";
+import { questionsIn, searchBothWays, SURE } from "../knowledge";
 import type { Question } from "../question";
 import { collegesOf, type Desk, mergeReplies, type Reply } from "./desk";
 import { factsCard } from "./lines";
@@ -29,13 +31,15 @@ function entryReply({ id, question, answer, basis }: QaEntry): Reply {
 }
 
 /** A runner-up this close is as likely to be the answer as the best match. */
-const CLOSE_SECOND = 0.05;
+const CLOSE_SECOND = 0.08;
+
+const isSure = ({ confidence }: QaMatch) => confidence >= SURE;
 
 function likeliestEntries([best, second]: readonly QaMatch[]): QaEntry[] {
   if (!best) return [];
   const isClose =
     second &&
-    second.confidence >= best.confidence - CLOSE_SECOND &&
+    (!isSure(best) || second.confidence >= best.confidence - CLOSE_SECOND) &&
     !best.entry.provinceCode;
   return isClose ? [best.entry, second.entry] : [best.entry];
 }
@@ -71,7 +75,7 @@ function earlyRouteReply({ text }: Question, desk: Desk): Reply | undefined {
 }
 
 const PROVINCE_RULES: [RegExp, string][] = [
-  [/专业组|志愿模式|平行志愿|实时|[几少]个志愿|[填报](多少|几)个/, "form"],
+  [/专业组|志愿模式|平行志愿|实时|[几少\d]个志愿|[填报](多少|几)个/, "form"],
   [/满分|总分|3\+[13]|文理|(哪年|几年|时候|是).*新高考/, "exam"],
 ];
 
@@ -81,7 +85,9 @@ function provinceRule(
   desk: Desk,
 ): Reply | undefined {
   const [, kind] = PROVINCE_RULES.find(([matter]) => matter.test(text)) ?? [];
-  return kind && provinceCode && text.includes(provinceOf(provinceCode).name)
+  return kind &&
+    provinceCode &&
+    text.includes(provinceOf(provinceCode).name.slice(0, 2))
     ? entryReplyById(`${kind}-${provinceCode}`, desk)
     : undefined;
 }
@@ -117,12 +123,28 @@ function noAnswer({ candidate: { provinceCode }, text }: Question): Reply {
 
 function knowledgeReply(question: Question, desk: Desk): Reply {
   const matches = searchKnowledge(question, desk);
-  const given = likeliestEntries(matches);
-  const related = matches
-    .slice(given.length)
-    .map(({ entry }) => entry.question);
-  const sure = compact([provinceRule(question, desk), sureReply(matches)]);
-  if (sure.length > 0) return { ...mergeReplies(sure), followUps: related };
+  // Background and a second question both blur the match of the whole message.
+  const ofClauses = questionsIn(question.text).flatMap((text) =>
+    searchKnowledge({ ...question, text, gist: undefined }, desk)
+      .slice(0, 1)
+      .filter(isSure)
+      .map(({ entry }) => entry),
+  );
+  const sure = union(
+    matches.some(isSure) ? likeliestEntries(matches) : [],
+    ofClauses,
+  );
+  const given = sure.length > 0 ? sure : likeliestEntries(matches);
+  const related = difference(
+    matches.map(({ entry }) => entry),
+    given,
+  ).map((entry) => entry.question);
+  const ownRule = provinceRule(question, desk);
+  if (ownRule || sure.length > 0)
+    return {
+      ...mergeReplies(compact([ownRule, ...sure.map(entryReply)])),
+      followUps: related,
+    };
   if (given.length === 0) return noAnswer(question);
   return mergeReplies([
     {

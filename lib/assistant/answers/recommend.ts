@@ -87,7 +87,8 @@ async function nothingInReach(
 ): Promise<Reply> {
   const opening = describeStanding(question.candidate, pool, report.standing);
   const conditions = conditionsOf(question);
-  if (conditions === "") {
+  const hasNoLines = report.notices[0]?.kind === "vocationalOtherScale";
+  if (conditions === "" || hasNoLines) {
     const reasons = report.notices.filter(
       (notice, index) =>
         index === 0 ||

@@ -140,9 +140,16 @@ export function shortlist(
     weight: 3 as const,
     values: [String(wishes.maxTuition)],
   };
+  // Teachers and doctors are mostly hired where they trained, so a kind of college is sought at home first.
+  const nearHome = wishes.types && {
+    key: "region" as const,
+    weight: 1 as const,
+    values: ["home"],
+  };
+  const priority = budget || nearHome;
   const report = buildReport(
     admissions,
-    budget ? { ...profile, priorities: [budget] } : profile,
+    priority ? { ...profile, priorities: [priority] } : profile,
     (college) => meetsWishes(college, wishes, profile.provinceCode),
   );
   if (report.mode === "none") return { report, entries: [] };

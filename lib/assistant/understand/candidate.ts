@@ -35,13 +35,18 @@ export function readCandidate(
   const dropped = /(?:没有?|不|未)[选学](物理|化学|生物|政治)/.exec(
     words.map(({ text }) => text).join(""),
   )?.[1];
+  const score = ownFigure(termsOf(words, "score"));
+  // In 612能进前两万吗, the rank is only a goal.
+  const ranks = termsOf(words, "rank").filter(
+    ({ before }) => score === undefined || !/能[^,]{0,5}前$/.test(before),
+  );
   return known({
     provinceCode,
     track: tracks.find(({ track }) => track)?.track,
     subjects: tracks.find(({ subjects }) => subjects)?.subjects,
     droppedSubject: dropped ? findSubject(dropped) : undefined,
-    score: ownFigure(termsOf(words, "score")),
-    rank: ownFigure(termsOf(words, "rank")),
+    score,
+    rank: ownFigure(ranks),
     lineGap: /[SR]/.test(shapeOf(words))
       ? undefined
       : readLineGap(shapeOf(words)),

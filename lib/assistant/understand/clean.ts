@@ -23,8 +23,10 @@ const SUBJECT_LIST = new RegExp(
   "g",
 );
 
-/** Wrong characters that a pinyin keyboard often offers first. */
+/** Dialect, and wrong characters that a pinyin keyboard often offers first. */
 const SLIPS: [RegExp, string][] = [
+  [/(?<![低高差])好多(?=[名位分钱])|(?<=[排分要])好多|几多/g, "多少"],
+  [/啥子/g, "啥"],
   [/位此|为次|位词|未次|位刺/g, "位次"],
   [/分数[先现县限](?![制在])|份数线|分树线/g, "分数线"],
   [/录[去区娶]/g, "录取"],

@@ -28,7 +28,7 @@ const RANK_AFTER =
 const SCORE_BEFORE =
   /(考了?|考到|总分|分数|成绩|估分|模考?|裸分)(是|为|才|只有|大概|改成|换成|,)*$/;
 const PART_SCORE_BEFORE =
-  /(语文|数学|英语|外语|理综|文综|化学|生物|单科|听力|四级|六级|统考|联考|专业课|身高|视力)(成绩|考了|只有|只考了|才|就|是|要|不到|低于|,)*$/;
+  /(语文|数学|英语|外语|理综|文综|化学|生物|单科|听力|四级|六级|统考|联考|专业课|身高|视力)(成绩|卷面|考了?|只有?|才|就|是|要|不到|低于|,)*$/;
 const DIFFERENCE_BEFORE =
   /(差|高|低|多|少|加|降|涨|超|过|线上?|线下|提高?)(了|出|个)?$/;
 const ASKS_FOR_SCORE =
@@ -66,11 +66,16 @@ function classify(
     return { kind: "tag", tag: "211" };
 
   const isYearWord = /^(年|届|级|高考)/.test(after);
+  // 620 排名 2023 would ask nothing if 2023 were the rank.
+  const datesTheQuestion =
+    /^202[2-7]$/.test(text) &&
+    /^(,\d{3}分?)?,?(是?多少)?$/.test(after) &&
+    /S|\d/.test(before + after);
   if (
     /^(20\d\d|二[零〇]..)$/.test(text) &&
     value > 2009 &&
     value < 2036 &&
-    (isYearWord || !isCalledRank)
+    (isYearWord || datesTheQuestion || !isCalledRank)
   ) {
     return { kind: "year", value };
   }

@@ -27,6 +27,19 @@ const KIND_OF_COLLEGE = /[PG]|公办|民办|师范|医学院|财经|省内/;
 const ABOUT_MY_CHOICES =
   /学校|大学|院校|高校|本科|专科|志愿|保底|冲|稳|(我|这个?).*(分|成绩|位次|能[上报])|^(有什么|有啥|求|帮我|给我)?推荐(一?下|几[个所])?$|^那?还?能[上报去](什么|啥|哪)/;
 
+/** Whether a sentence with no province says more than "give me colleges or figures", and so is about something else. */
+export const saysMore = (shape: string): boolean =>
+  !shape.includes("P") &&
+  residue(
+    shape,
+    ASKS_ADVICE,
+    ASKS_LIST,
+    ASKS_LINE,
+    ASKS_RANK,
+    WISH,
+    /[本科一二段特控]+线|成绩|知道|比较|[几个所些给帮过能上好]/,
+  ).length > 1;
+
 /** The intent of a sentence with no college, major or figure in it. */
 export function aboutNothingNamed({ shape, knowledge }: Evidence): Intent {
   const asksMeaning = ASKS_MEANING.test(shape);
@@ -39,23 +52,12 @@ export function aboutNothingNamed({ shape, knowledge }: Evidence): Intent {
     !asksAdvice
   )
     return "collegeList";
-  // With no province to look up, a sentence that says more than "give me figures" is about the rules.
-  const saysMore =
-    residue(
-      shape,
-      ASKS_ADVICE,
-      ASKS_LIST,
-      ASKS_LINE,
-      ASKS_RANK,
-      WISH,
-      /[本科一二段特控]+线|成绩|[几个所给帮过能上]/,
-    ).length > 3;
   if (
     OTHER_ROUTE.test(shape) ||
     /(多少|几)个(志愿|专业)?组|[填报](多少|几)个|[超差高离].*几分|组合|滑了/.test(
       shape,
     ) ||
-    (knowledge === "sure" && saysMore && !shape.includes("P"))
+    (knowledge === "sure" && saysMore(shape))
   )
     return "policy";
   if (

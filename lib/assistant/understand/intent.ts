@@ -16,7 +16,7 @@ import {
   POLICY_TOPIC,
   WHY_LISTED,
 } from "./cues";
-import { aboutNothingNamed, type Evidence } from "./general-intent";
+import { aboutNothingNamed, type Evidence, saysMore } from "./general-intent";
 import { readLineGap } from "./line-gap";
 import { OTHER_TOPIC } from "./mood";
 import { residue, WISH } from "./residue";
@@ -90,7 +90,7 @@ function aboutTheCandidate(evidence: Evidence): Intent {
   if (count(shape, "M") > 1 && ASKS_COMPARISON.test(shape)) return "compare";
   // A question about the figure that mentions nothing to choose is about how good it is.
   const mentionsChoice =
-    /[MGXF]|P.*[SR].*P|学|[报填上去读走选冲稳保想]|本|专|办/.test(shape);
+    /[MGXF]|P.*[SR].*P|学|[报填上去读走选冲稳保想]|本|专|办|哪些/.test(shape);
   if (
     asksRank ||
     (/P.*[SR].*(吗|么|不$|多少|几|哪)/.test(shape) && !mentionsChoice)
@@ -125,13 +125,11 @@ function aboutMajors({ shape, knowsFigure }: Evidence): Intent {
       !ASKS_MEANING.test(shape))
   )
     return "cutoff";
-  if (
-    /(什么|啥|哪些|哪个)专业|该?[学读](什么|啥)|毕业|出来|岗位|单位|工作|什么证/.test(
-      shape,
-    ) &&
-    !/学校|大学|院校/.test(shape)
-  )
-    return "major";
+  const isAboutTheMajor =
+    /(什么|啥|哪些|哪个)专业|[学读](什么|啥)/.test(shape) ||
+    readAspect("major", shape) === "careers" ||
+    saysMore(shape);
+  if (isAboutTheMajor && !/学校|大学|院校|G/.test(shape)) return "major";
   if (ASKS_ADVICE.test(shape) && !/推荐(吗|么|不|[学读报])/.test(shape))
     return "recommend";
   if (
@@ -151,7 +149,7 @@ function aboutMajors({ shape, knowsFigure }: Evidence): Intent {
 export function readIntent(evidence: Evidence): Intent {
   const { shape, hasList, knowledge } = evidence;
   const isOurs =
-    /高考|志愿|专业|录取|招生|分数线|位次|体检|[PT],?[SR]|^M|[学读]M|C.*(多少分|能[上进])/.test(
+    /高考|志愿(?![者书])|专业|录取|招生|分数线|位次|体检|[PT],?[SR]|^M|[学读]M|C.*(多少分|能[上进])/.test(
       shape,
     ) || POLICY_TOPIC.test(shape);
   if (OTHER_TOPIC.test(shape) && !isOurs) return "offTopic";

@@ -35,6 +35,17 @@ function roleOf({ before, after }: Placed): Role | undefined {
   return WISHED_AFTER.test(after) ? "wished" : undefined;
 }
 
+/** 湖南大学在本省要多少分 names the province by its college. */
+export function provinceOfLocalCollege(
+  words: readonly Word[],
+): string | undefined {
+  const [college] = termsOf(words, "college");
+  return college?.options.length === 1 &&
+    /本省|本地|省内/.test(college.before + college.after)
+    ? college.options[0]?.provinceCode
+    : undefined;
+}
+
 export interface Places {
   /** Where the candidate sits the exam. */
   homeCode?: string;

@@ -15,7 +15,7 @@ const REFUSED_AFTER = /^的?(就算了|不要|不考虑|不去|除外|以外|[�
 const CAREER = /^([当做进去]|考[公电]|国家电网|程序员|码农)/;
 
 const TYPE_WORDS: [CollegeType, RegExp][] = [
-  ["normal", /师范|[当做](老师|教师)/],
+  ["normal", /师范|[当做][^,]{0,4}(老师|教师)/],
   ["medical", /医学院|医科大学|医药类/],
   ["finance", /财经/],
   ["engineering", /理工/],
@@ -40,7 +40,7 @@ function readHome(shape: string): Wishes["home"] {
     return undefined;
   const away = stanceOn(
     shape,
-    /出[省岛疆]|省外|外省|外地|内地|离家太?远|跑太远|走远/,
+    /出[省岛疆]|[省岛疆]外|外省|外地|内地|离家太?远|跑太远|走远/,
   );
   const near = stanceOn(
     shape.replace(/P省?内/g, "P"),

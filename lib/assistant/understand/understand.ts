@@ -23,7 +23,7 @@ import {
 import { readIntent } from "./intent";
 import type { Lexicon } from "./lexicon";
 import { readMood } from "./mood";
-import { readPlaces } from "./places";
+import { provinceOfLocalCollege, readPlaces } from "./places";
 import { residue } from "./residue";
 import { segment } from "./segment";
 import { readFields, readWishes } from "./stated-wishes";
@@ -84,7 +84,7 @@ function readPurpose(
     (intent === "policy" &&
       !(
         knowledge !== "none" &&
-        (POLICY_TOPIC.test(shape) || /滑档|志愿|专业|录取/.test(shape))
+        (POLICY_TOPIC.test(shape) || /滑档|志愿|专业|录取|档案/.test(shape))
       ));
   if (mood === "distress" && asksNothing) return { intent: mood };
   return {
@@ -143,7 +143,11 @@ export function understand(
     (LISTS.includes(intent) && knowsHome && !/[TSR]/.test(shape));
   const places = readPlaces(words, expectsWish ? "wished" : "home");
   const candidate = completeCandidate(
-    readCandidate(words, places.homeCode),
+    readCandidate(
+      words,
+      places.homeCode ??
+        (knowsHome ? undefined : provinceOfLocalCollege(words)),
+    ),
     intent,
     leaning !== undefined,
     context,
