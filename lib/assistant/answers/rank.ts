@@ -27,7 +27,8 @@ function describeRankOfScore(table: RankTable, score: number): string {
   const [best, worst] = found.band.map(formatCount);
   if (found.inTopRow)
     return ` ${score} 分的位次在**前 ${worst} 名**以内，这一段不公布具体名次。`;
-  return ` ${score} 分的位次是 **${worst}**，同分的排在第 ${best} 到 ${worst} 名。`;
+  const ties = best === worst ? "" : `，同分的排在第 ${best} 到 ${worst} 名`;
+  return ` ${score} 分的位次是 **${worst}**${ties}。`;
 }
 
 function describeScoreOfRank(table: RankTable, rank: number): string {

@@ -2,7 +2,7 @@ import type { LineGap } from "../question";
 import { readNumeral } from "./numerals";
 
 const LINE = "(?:P|T)*(一本|特控|重本|二本|本科|一段)";
-const POINTS = "([\\d一二两三四五六七八九十百]+)(?:多|来|几)?分";
+const POINTS = "([\\d一二两三四五六七八九十百]+)(?:多|来|几)?(?:分|,|$)";
 const WITH_POINTS = new RegExp(
   `(超过?|高出|高于?|过|低于?|差|比|离|距)?了?${LINE}线?(上|下|高|低|多|少|还?差)?[了出]?${POINTS}`,
 );
