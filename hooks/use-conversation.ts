@@ -13,6 +13,7 @@ import {
 } from "@/db/user/conversations";
 import type { ReportRecord } from "@/db/user/reports";
 
+import { useAfterPaint } from "./use-after-paint";
 import { useLocalMutation, useLocalQuery } from "./use-database";
 import { useProfile } from "./use-profile";
 
@@ -53,7 +54,7 @@ export function useConversation(id: string, { record, collegeName }: Origin) {
 
   // The dictionaries load while the user reads or types.
   useLocalQuery(["lexicon"], (db) => assistantOn(db).lexicon(), {
-    enabled: turns.isSuccess,
+    enabled: useAfterPaint(turns.isSuccess, false),
   });
 
   const ask = useLocalMutation(LIST_KEY, async (db, text: string) => {

@@ -28,6 +28,13 @@ interface CutoffRequest {
   isFiltering: boolean;
 }
 
+export function useMainLines(pool: Pool | null, level: Level) {
+  return useLocalQuery(
+    ["main-lines", pool, level],
+    pool && ((db) => mainLinesOfLevel(db, pool, level)),
+  );
+}
+
 /** The table opens on main lines alone. The rest, several times as many, are read once a filter may need them. */
 export function useCutoffRows({
   pool,
@@ -39,9 +46,7 @@ export function useCutoffRows({
 }: CutoffRequest) {
   const colleges = useColleges();
   const onlyMain = needsOnlyMainLines(filter);
-  const main = useLocalQuery(["main-lines", pool, level], (db) =>
-    mainLinesOfLevel(db, pool, level),
-  );
+  const main = useMainLines(pool, level);
   const every = useLocalQuery(
     ["every-line", pool, level],
     (db) => everyLineOfLevel(db, pool, level),

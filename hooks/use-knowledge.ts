@@ -5,6 +5,7 @@ import {
 } from "@/db/reference/knowledge";
 import { searchArticles } from "@/lib/knowledge/article-search";
 
+import { useAfterPaint } from "./use-after-paint";
 import { useLocalQuery } from "./use-database";
 import { useProfile } from "./use-profile";
 
@@ -17,7 +18,9 @@ export function useQaEntries() {
 }
 
 function useQaSearch() {
-  return useLocalQuery(["qa-search"], loadQaSearch);
+  // Building the index is the slow part, so the list of questions is drawn first.
+  const enabled = useAfterPaint(useQaEntries().isFetched, false);
+  return useLocalQuery(["qa-search"], loadQaSearch, { enabled });
 }
 
 /** The best local answers. A question that names no province is taken to mean the profile's. */

@@ -5,6 +5,8 @@ import { View } from "react-native";
 import { TabPage } from "@/components/layout/tab-page";
 import { EntryCard } from "@/components/ui/entry-card";
 import { TextLink } from "@/components/ui/section";
+import { useHasPainted } from "@/hooks/use-after-paint";
+import { useMainLines } from "@/hooks/use-cutoff-rows";
 import { useChosenPool } from "@/hooks/use-pool";
 import { useProfile } from "@/hooks/use-profile";
 import type { Profile } from "@/lib/admission/profile";
@@ -17,6 +19,8 @@ function Lookups({ profile }: { profile: Profile | null }) {
   const { t } = useTranslation();
   const [pool, setPool] = useChosenPool();
   const params = poolToLink(pool);
+  // Read ahead, so that the cut-off table opens at once.
+  useMainLines(useHasPainted() ? pool : null, "undergraduate");
   return (
     <>
       <View className="flex-row flex-wrap gap-2.5">

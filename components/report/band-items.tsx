@@ -1,5 +1,4 @@
 import { router } from "expo-router";
-import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -7,6 +6,7 @@ import { Card } from "@/components/ui/card";
 import { TextLink } from "@/components/ui/section";
 import { EmptyState } from "@/components/ui/states";
 import { Term } from "@/components/ui/term";
+import { useHasPainted } from "@/hooks/use-after-paint";
 import type { OpenReport } from "@/hooks/use-reports";
 import type { Band } from "@/lib/admission/report/bands";
 import { describeNotice } from "@/lib/admission/report/describe";
@@ -25,7 +25,7 @@ export function BandItems({
   const { t } = useTranslation();
   const { report } = record;
   const items = report.items.filter((item) => item.band === band);
-  const shown = useDeferredValue(Infinity, FIRST_CARDS);
+  const shown = useHasPainted() ? Infinity : FIRST_CARDS;
   const whyEmpty = band && report.emptyBands[band];
 
   return (

@@ -1,5 +1,4 @@
 import moment from "moment";
-import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -12,6 +11,7 @@ import { Markdown } from "@/components/ui/markdown";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { BAND_TONES, COLORS } from "@/constants/theme";
+import { useHasPainted } from "@/hooks/use-after-paint";
 import { joinFacts } from "@/lib/format";
 import type { SharedReport } from "@/lib/sharing/shared-report";
 
@@ -73,8 +73,7 @@ export function ReportPoster({
   createdAt: string;
 }) {
   const { t } = useTranslation();
-  // The colleges follow the first paint.
-  const groups = useDeferredValue(shared.groups, []);
+  const groups = useHasPainted() ? shared.groups : shared.groups.slice(0, 1);
   return (
     <Themed colors={COLORS.light} className="gap-3 bg-page p-4">
       <HeroCard className="gap-1">

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from "expo-router";
-import { useDeferredValue, useRef, useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
@@ -7,6 +7,7 @@ import { Page } from "@/components/layout/page";
 import { IconButton } from "@/components/ui/button";
 import { Segments } from "@/components/ui/segments";
 import { BAND_TONES } from "@/constants/theme";
+import { useHasPainted } from "@/hooks/use-after-paint";
 import type { OpenReport } from "@/hooks/use-reports";
 import { type Band, BANDS } from "@/lib/admission/report/bands";
 
@@ -32,7 +33,7 @@ export function ReportScreen(open: OpenReport) {
   const scroller = useRef<ScrollView>(null);
   const place = useRef({ summaryHeight: 0, offset: 0 });
   // What is far below the fold is drawn after the first paint.
-  const painted = useDeferredValue(true, false);
+  const painted = useHasPainted();
 
   function showBand(next: Band) {
     setBand(next);

@@ -7,7 +7,7 @@ import { trackIn } from "@/lib/admission/tracks";
 export const EITHER_LEVEL = "IN (0, 1)";
 
 /**
- * Has SQLite shape each row as JSON. One string a row crosses the driver faster than a dozen
+ * Has SQLite shape the rows as JSON. One string crosses the driver far faster than thousands of
  * cells do, and it can hold lists and booleans. `fields` are the arguments of json_object.
  */
 export async function selectObjects<Shape>(
@@ -16,11 +16,11 @@ export async function selectObjects<Shape>(
   from: string,
   params: readonly SqlValue[] = [],
 ): Promise<Shape[]> {
-  const rows = await db.all<{ json: string }>(
-    `SELECT json_object(${fields}) AS json ${from}`,
+  const [result] = await db.all<{ objects: string | null }>(
+    `SELECT group_concat(json) AS objects FROM (SELECT json_object(${fields}) AS json ${from}) AS shaped`,
     params,
   );
-  return rows.map((row) => JSON.parse(row.json) as Shape);
+  return JSON.parse(`[${result?.objects ?? ""}]`) as Shape[];
 }
 
 /** SQL for the name that a column holds the index of. */

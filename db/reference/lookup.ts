@@ -12,11 +12,13 @@ const eachYear = <Result>(read: (year: number) => Promise<Result>) =>
   Promise.all(DATA_YEARS.map(read));
 
 export function yearTables(db: Sql, pool: Pool): Promise<YearTable[]> {
-  return eachYear(async (year) => ({
-    year,
-    table: await rankTable(db, pool, year),
-    controlLines: await controlLines(db, pool, year),
-  }));
+  return eachYear(async (year) => {
+    const [table, lines] = await Promise.all([
+      rankTable(db, pool, year),
+      controlLines(db, pool, year),
+    ]);
+    return { year, table, controlLines: lines };
+  });
 }
 
 export async function mainLinesOfLevel(

@@ -88,11 +88,12 @@ export async function programmesOfField(
   const programmes = await selectProgrammes(
     db,
     pool,
-    `programme.level = ? AND instr(title.field_codes, ?)
+    `programme.level = ? AND programme.title IN (SELECT key FROM programme_titles WHERE instr(field_codes, ?) OR instr(field_codes, ?))
      ${isMajor ? "AND programme.college IN (SELECT college FROM major_colleges WHERE major_code = ?)" : ""}`,
     [
       levelKey("undergraduate"),
-      `"${categoryCodeOf(code)}`,
+      `"${code}`,
+      `"${categoryCodeOf(code)}"`,
       ...(isMajor ? [code] : []),
     ],
   );

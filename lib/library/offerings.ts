@@ -5,7 +5,7 @@ import type { Major } from "@/lib/admission/major";
 import type { Profile } from "@/lib/admission/profile";
 import type { Admissions } from "@/lib/admission/report/admissions";
 import {
-  judgeCollege,
+  judgeField,
   type MajorVerdict,
   type Outcome,
 } from "@/lib/admission/report/verdict";
@@ -36,8 +36,9 @@ export function judgeOfferings(
   major: Pick<Major, "code" | "name">,
   colleges: readonly College[],
 ): Offering[] {
+  const judged = judgeField(admissions, profile, major.code);
   const offerings = colleges.map((college) => {
-    const { majors } = judgeCollege(admissions, profile, college, [major.code]);
+    const majors = judged.get(college.id) ?? [];
     // A class only may lead to the major, so the major's own line counts wherever it has one.
     return {
       college,

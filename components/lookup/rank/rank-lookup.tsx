@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -9,6 +9,7 @@ import { Loaded } from "@/components/ui/states";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { yearTables } from "@/db/reference/lookup";
+import { useAfterPaint } from "@/hooks/use-after-paint";
 import { useLocalQuery } from "@/hooks/use-database";
 import { provinceOf } from "@/lib/admission/provinces";
 import { LATEST_YEAR } from "@/lib/admission/years";
@@ -61,9 +62,11 @@ export function RankLookup({ pool, onPoolChange, initial }: RankLookupProps) {
 
   const foundScore = reading?.kind === "ranked" ? reading.score : undefined;
   // The chart follows a moment later, so that it never holds up the rank.
-  const markedScore = useDeferredValue(
+  const markedScore = useAfterPaint(
     (given === "score" ? typed?.value : foundScore) ?? null,
+    null,
   );
+  const charted = useAfterPaint(chosen, undefined);
   const other = given === "score" ? "rank" : "score";
 
   return (
@@ -120,7 +123,7 @@ export function RankLookup({ pool, onPoolChange, initial }: RankLookupProps) {
       {pool && (
         <Loaded
           query={{
-            data: chosen,
+            data: charted && chosen,
             isError: years.isError,
             refetch: years.refetch,
           }}

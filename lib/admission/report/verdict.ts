@@ -57,6 +57,39 @@ function outcomeOf(
     : "unbanded";
 }
 
+function judgeMajors(
+  candidate: Candidate,
+  majors: readonly OfferedMajor[],
+): MajorVerdict[] {
+  return sortBy(
+    majors.map((major): MajorVerdict => ({
+      ...toReportMajor(candidate, major, true),
+      outcome: candidate.isOpen(major)
+        ? outcomeOf(candidate, major)
+        : "subjectsClosed",
+    })),
+    (major) => BEST_FIRST.indexOf(major.outcome),
+    (major) => major.ratio,
+  );
+}
+
+/** One field's majors at every college that has a line for it, by college id, best outcome first. */
+export function judgeField(
+  admissions: Admissions,
+  profile: Profile,
+  field: string,
+): Map<string, MajorVerdict[]> {
+  const candidate = toCandidate(admissions, profile);
+  if (findDataObstacle(candidate) ?? findLineObstacle(candidate))
+    return new Map();
+  return new Map(
+    [...admissions.majorsIn([field])].map(([college, majors]) => [
+      college.id,
+      judgeMajors(candidate, majors),
+    ]),
+  );
+}
+
 /** "Can I get in?" for any college. `fields` are field ids, catalogue codes or whole names of majors. */
 export function judgeCollege(
   admissions: Admissions,
@@ -82,16 +115,9 @@ export function judgeCollege(
   );
   if (!offer) return refusal("noLine");
 
-  const asked = admissions.majorsIn(fields).get(offer.college) ?? [];
-  const majors = sortBy(
-    asked.map((major): MajorVerdict => ({
-      ...toReportMajor(candidate, major, true),
-      outcome: candidate.isOpen(major)
-        ? outcomeOf(candidate, major)
-        : "subjectsClosed",
-    })),
-    (major) => BEST_FIRST.indexOf(major.outcome),
-    (major) => major.ratio,
+  const majors = judgeMajors(
+    candidate,
+    admissions.majorsIn(fields).get(offer.college) ?? [],
   );
 
   const option = admissions
