@@ -76,7 +76,7 @@ function earlyRouteReply({ text }: Question, desk: Desk): Reply | undefined {
 
 const PROVINCE_RULES: [RegExp, string][] = [
   [/专业组|志愿模式|平行志愿|实时|[几少\d]个志愿|[填报](多少|几)个/, "form"],
-  [/满分|总分|3\+[13]|文理|(哪年|几年|时候|是).*新高考/, "exam"],
+  [/满分|总分|3\+[13]|文理|改革|(哪年|几年|时候|是).*新高考/, "exam"],
 ];
 
 /** The named province's own rule, which a general entry on the same matter would crowd out. */

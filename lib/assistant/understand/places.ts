@@ -24,7 +24,7 @@ function roleOf({ before, after }: Placed): Role | undefined {
     return "home";
   if (
     AVOIDED_BEFORE.test(before) ||
-    /^(的?不去|不考虑|的?不要|除外|以外)($|,)/.test(after)
+    /^((的?不去|不考虑|的?不要)($|,)|[除以之]外)/.test(after)
   )
     return "avoided";
   if (WISHED_BEFORE.test(before)) return "wished";

@@ -40,11 +40,11 @@ function readHome(shape: string): Wishes["home"] {
     return undefined;
   const away = stanceOn(
     shape,
-    /出[省岛疆]|[省岛疆]外|外省|外地|内地|离家太?远|跑太远|走远/,
+    /出[省岛疆京津沪川]|[省岛疆]外|外省|外地|内地|离家太?远|跑?太远|走远/,
   );
   const near = stanceOn(
     shape.replace(/P省?内/g, "P"),
-    /省内|本省|本地|离家近|家门口|区内|留省/,
+    /省内|本省|本地|离家近|家门口|区内|留[省京津沪川]/,
   );
   if (near === "wanted" || away === "refused") return "stay";
   return near === "refused" || away === "wanted" ? "leave" : undefined;

@@ -10,7 +10,7 @@ import { completeCandidate, hasFigure, readCandidate } from "./candidate";
 import { carryOver, type Leaning } from "./carry";
 import { clean } from "./clean";
 import { readColleges } from "./colleges";
-import { ASKS_IMPRESSION, POLICY_TOPIC } from "./cues";
+import { ASKS_ADVICE, ASKS_IMPRESSION, POLICY_TOPIC } from "./cues";
 import { settleEverydayWords } from "./everyday";
 import { markFigures } from "./figures";
 import {
@@ -81,6 +81,9 @@ function readPurpose(
   // 考砸了，480能上什么 and 考砸了要复读吗 are best comforted by their answers.
   const asksNothing =
     intent === "offTopic" ||
+    (intent === "recommend" &&
+      !shape.includes("P") &&
+      !ASKS_ADVICE.test(shape)) ||
     (intent === "policy" &&
       !(
         knowledge !== "none" &&
