@@ -62,11 +62,13 @@ export function ReportFooter({ record, saved }: OpenReport) {
         onPress={saved ? () => showToast("info", t("report.savedToast")) : save}
         className="flex-1"
       />
-      <QuotaSheet
-        open={overQuota}
-        onClose={() => setOverQuota(false)}
-        onFreed={save}
-      />
+      {!saving.isIdle && (
+        <QuotaSheet
+          open={overQuota}
+          onClose={() => setOverQuota(false)}
+          onFreed={save}
+        />
+      )}
     </View>
   );
 }
