@@ -1,5 +1,5 @@
-const expo = require("eslint-config-expo/flat");
 const { defineConfig, globalIgnores } = require("eslint/config");
+const expo = require("eslint-config-expo/flat");
 
 /** Imports run one way: a folder may use its own layer and those below it. */
 const LAYERS = [
@@ -78,6 +78,7 @@ module.exports = defineConfig([
   ]),
   expo,
   {
+    settings: { "import/internal-regex": "^@/" },
     linterOptions: { reportUnusedDisableDirectives: "error" },
     rules: {
       // tsc and the test runners check imports; these rules parse every dependency again.
@@ -94,7 +95,7 @@ module.exports = defineConfig([
             "internal",
             ["parent", "sibling", "index"],
           ],
-          pathGroups: [{ pattern: "@/**", group: "internal" }],
+
           "newlines-between": "always",
           alphabetize: { order: "asc" },
         },

@@ -1,6 +1,7 @@
+import { randomUUID } from "expo-crypto";
+
 import { type Entitlement, PRO_PRODUCT_ID } from "@/lib/pro/entitlement";
 import type { Billing } from "@/services/billing";
-import { randomUUID } from "expo-crypto";
 
 import { devStorage } from "./controls/switches";
 

@@ -1,13 +1,14 @@
 import "@expo/metro-runtime";
 
+import { registerRootComponent } from "expo";
+import { initialWindowMetrics } from "react-native-safe-area-context";
+
 import { AppProviders } from "@/components/layout/app-providers";
 import { AppRoutes } from "@/components/layout/app-routes";
 import { Text } from "@/components/ui/text";
 import { BUNDLED } from "@/db/device/bundled";
 import type { Services } from "@/services/services";
 import { openDeviceDatabase } from "@/store/device-database";
-import { registerRootComponent } from "expo";
-import { initialWindowMetrics } from "react-native-safe-area-context";
 
 import { standInBilling } from "./billing";
 import { DevControls } from "./controls/dev-controls";

@@ -74,7 +74,7 @@ export function FlowScreen() {
         <Button
           large
           label={t(`flow.${action}`)}
-          disabled={!(step === "origin" ? origin : profile)}
+          disabled={!(step === "origin" ? origin : standing)}
           onPress={next}
         />
       }

@@ -1,3 +1,7 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useMMKVString } from "react-native-mmkv";
+
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
@@ -5,9 +9,6 @@ import { Section } from "@/components/ui/section";
 import { Segments } from "@/components/ui/segments";
 import { Touchable } from "@/components/ui/touchable";
 import { useBillingCall } from "@/hooks/use-entitlement";
-import { useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { useMMKVString } from "react-native-mmkv";
 
 import type { Membership } from "../billing";
 import { type Backend, backendOf, devStorage, SERVER_URL } from "./switches";

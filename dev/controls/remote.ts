@@ -1,6 +1,7 @@
+import { fetch } from "expo/fetch";
+
 import { createHttpApi } from "@/api/client/http-api";
 import type { RemoteApi } from "@/services/remote-api";
-import { fetch } from "expo/fetch";
 
 import { backendOf, devStorage, SERVER_URL } from "./switches";
 import { createStandInApi } from "../remote/stand-in-api";

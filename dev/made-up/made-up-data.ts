@@ -1,3 +1,5 @@
+import range from "lodash/range";
+
 import { PROVINCES, type Province } from "@/lib/admission/provinces";
 import { rankOfScore, type RankTable } from "@/lib/admission/rank-table";
 import type { Subject } from "@/lib/admission/subjects";
@@ -8,7 +10,6 @@ import type {
   ProgrammeRecord,
   ReferenceData,
 } from "@/scripts/data/model";
-import range from "lodash/range";
 
 import { COLLEGES, MAJORS, WORDS } from "./catalogues";
 

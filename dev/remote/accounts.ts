@@ -1,10 +1,10 @@
-import type { Account, AccountApi, SignInApi } from "@/api/contract/accounts";
-import { RemoteError } from "@/api/remote-error";
-import { readMobile } from "@/lib/circle/address";
 import random from "lodash/random";
 import uniqueId from "lodash/uniqueId";
 
+import type { Account, AccountApi, SignInApi } from "@/api/contract/accounts";
+import { RemoteError } from "@/api/remote-error";
 import { TEST_LOGIN } from "@/dev/sample-circle";
+import { readMobile } from "@/lib/circle/address";
 
 /** Accounts in memory. An account's id is also its token, and codes go to the console. */
 export function createStandInAccounts() {

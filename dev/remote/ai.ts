@@ -1,10 +1,9 @@
 import type { AiApi, AiStreamOptions } from "@/api/contract/ai";
 import type { PurchasesApi } from "@/api/contract/purchases";
 import { RemoteError } from "@/api/remote-error";
+import { AI_SCRIPT } from "@/dev/ai-script";
 import { NO_ANSWER } from "@/lib/ai/answer";
 import { EXAMS } from "@/lib/study/essay";
-
-import { AI_SCRIPT } from "@/dev/ai-script";
 
 const PAUSE_MS = 200;
 

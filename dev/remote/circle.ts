@@ -1,3 +1,7 @@
+import meanBy from "lodash/meanBy";
+import uniqBy from "lodash/uniqBy";
+import uniqueId from "lodash/uniqueId";
+
 import {
   type CircleApi,
   type NewPost,
@@ -5,10 +9,6 @@ import {
   REVIEW_CATEGORIES,
 } from "@/api/contract/circle";
 import { RemoteError } from "@/api/remote-error";
-import meanBy from "lodash/meanBy";
-import uniqBy from "lodash/uniqBy";
-import uniqueId from "lodash/uniqueId";
-
 import { SAMPLE_THREADS } from "@/dev/sample-circle";
 
 import type { createStandInAccounts } from "./accounts";

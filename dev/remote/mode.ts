@@ -1,6 +1,7 @@
+import mapValues from "lodash/mapValues";
+
 import { TIME_OUT_MS } from "@/api/client/http";
 import { RemoteError } from "@/api/remote-error";
-import mapValues from "lodash/mapValues";
 
 export type StandInMode = "ok" | "timeout" | "refuse";
 

@@ -1,5 +1,6 @@
-import { sha256Of } from "@/services/sha256";
 import { Asset } from "expo-asset";
+
+import { sha256Of } from "@/services/sha256";
 
 const ASSETS: Record<string, number> = {
   "built/calculus-notes.pdf": require("@/content/study/built/calculus-notes.pdf"),

@@ -1,10 +1,10 @@
 import { createHash } from "node:crypto";
 import { readFile } from "node:fs/promises";
 
-import { outcomeOf } from "@/test/support/members";
 import { afterEach, expect, test, vi } from "vitest";
 
 import { SAMPLE_COLLEGE, TEST_LOGIN } from "@/dev/sample-circle";
+import { outcomeOf } from "@/test/support/members";
 
 import { createStandInApi } from "./stand-in-api";
 

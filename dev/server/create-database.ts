@@ -1,6 +1,7 @@
-import { connect } from "@/server/database/connect";
 import { sql } from "kysely";
 import { DatabaseError } from "pg";
+
+import { connect } from "@/server/database/connect";
 
 const NO_SUCH_DATABASE = "3D000";
 

@@ -1,8 +1,8 @@
-import { INSIGHT_REQUEST } from "@/server/ai/prompts";
 import { simulateReadableStream } from "ai";
 import { MockLanguageModelV3 } from "ai/test";
 
 import { AI_SCRIPT } from "@/dev/ai-script";
+import { INSIGHT_REQUEST } from "@/server/ai/prompts";
 
 const ENDING = {
   finishReason: { unified: "stop", raw: "stop" },

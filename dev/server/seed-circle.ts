@@ -1,8 +1,8 @@
-import { addPost, addReply } from "@/server/circle/writing";
-import type { Db } from "@/server/database/connect";
 import memoize from "lodash/memoize";
 
 import { SAMPLE_THREADS, TEST_LOGIN } from "@/dev/sample-circle";
+import { addPost, addReply } from "@/server/circle/writing";
+import type { Db } from "@/server/database/connect";
 
 /** Gives a database that has no accounts the test login and the sample posts. */
 export async function seedCircle(db: Db): Promise<void> {
