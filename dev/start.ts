@@ -1,5 +1,6 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
+import { userInfo } from "node:os";
 
 import { EXPO_CLI, EXPO_ENV } from "./expo-cli";
 import { prepareData } from "./prepare-data";
@@ -7,13 +8,15 @@ import { startDevServer } from "./server";
 
 /** The main job needs no server, so the app starts without one. */
 async function startServerIfPossible() {
+  // As psql does; the driver looks only at $USER, which containers often lack.
+  process.env.PGUSER ??= userInfo().username;
   try {
     const server = await startDevServer();
     console.log(`Server: ${server.url}`);
     return server;
   } catch (error) {
     console.log(
-      `No server (${error instanceof Error ? error.message : error}). Using the in-memory stand-in.`,
+      `No server (${error instanceof Error ? error.message : error}). Using the in-memory stand-in; for the real one, start PostgreSQL or set DATABASE_URL.`,
     );
     return undefined;
   }
