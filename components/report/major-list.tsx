@@ -8,6 +8,7 @@ import { Touchable } from "@/components/ui/touchable";
 import {
   describeRequirement,
   describeTuition,
+  nameWithCampus,
 } from "@/lib/admission/describe-programme";
 import type { ReportMajor } from "@/lib/admission/report/report";
 import { joinFacts } from "@/lib/format";
@@ -24,7 +25,7 @@ function MajorRow({ major }: { major: ReportMajor }) {
     <View className="gap-0.5 border-t border-field py-2.5">
       <View className="flex-row items-start justify-between gap-2">
         <Text strong color={major.wanted ? "blue" : "main"} className="shrink">
-          {major.name}
+          {nameWithCampus(major)}
         </Text>
         {major.band && <BandBadge band={major.band} />}
       </View>

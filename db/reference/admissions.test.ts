@@ -63,6 +63,33 @@ describeRealData("reports on the real lines", (db) => {
     ).toEqual(expect.arrayContaining(["清华大学", "北京大学"]));
   });
 
+  test("a major that is safe only at an outlying campus names that campus", async () => {
+    const { wholeBands } = await advise("广东", "physics", 598, {
+      slipRank: 28_500,
+    });
+    const { majors } = wholeBands().find(
+      ({ college }) => college.name === "广东工业大学",
+    );
+    expect(
+      majors.find(({ name }) => name === "计算机科学与技术"),
+    ).toMatchObject({ band: "safe", campus: "揭阳校区" });
+  });
+
+  test.each([
+    ["河北工业大学", "12", "天津"],
+    ["西藏民族大学", "61", "陕西"],
+  ])(
+    "%s meets a wish for the place where it stands",
+    async (name, code, province) => {
+      const { wholeBands } = await advise("河南", "physics", 620, {
+        priorities: [{ key: "region", weight: 2, values: [code] }],
+      });
+      expect(
+        wholeBands().find(({ college }) => college.name === name).reasons,
+      ).toContainEqual({ kind: "regionMet", province });
+    },
+  );
+
   test("Zhejiang's top row shows its band, and places 清华 and 北大 by score", async () => {
     const { standing, items } = await advise("浙江", "general", 720);
     expect(describeRankSource(inChinese, standing)).toContain("1–331");

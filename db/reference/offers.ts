@@ -1,5 +1,6 @@
 import type { Sql, SqlValue } from "@/db/database";
 import type { College, Level } from "@/lib/admission/college";
+import { campusIn } from "@/lib/admission/describe-programme";
 import type { MajorTitle } from "@/lib/admission/fields";
 import {
   ADMISSION_TYPES,
@@ -175,6 +176,7 @@ export async function readOffers(
     requirements = [],
     tuitions = [],
     admitsApart = [],
+    notes = [],
     ...cells
   ] = await selectColumns(
     db,
@@ -184,6 +186,7 @@ export async function readOffers(
       "requirement",
       "tuition",
       "admits_apart",
+      "note",
       ...yearColumns,
     ],
     ORDINARY_MAJORS,
@@ -194,6 +197,15 @@ export async function readOffers(
     "programme_titles",
     "'name', name, 'fieldCodes', json(field_codes)",
     titleKeys,
+  );
+  const noteTexts = await selectByKey<{ text: string }>(
+    db,
+    "notes",
+    "'text', iif(instr(text, '校区'), text, '')",
+    notes,
+  );
+  const campuses = new Map(
+    [...noteTexts].map(([key, { text }]) => [key, campusIn(text)]),
   );
   const linesByYear = NEWEST_FIRST.map((year) =>
     toLines(pool, year, kinds, cells.splice(0, 3)),
@@ -206,6 +218,7 @@ export async function readOffers(
     const lines = years.every(isLine) ? years : years.filter(isLine);
     offers.get(college)?.majors.push({
       title,
+      campus: campuses.get(notes[row]) ?? null,
       requirement: unpackRequirement(requirements[row] ?? 0),
       tuition: tuitions[row] ?? null,
       admitsApart: admitsApart[row] === 1,

@@ -24,7 +24,7 @@ export interface College {
   /** Stable between data versions. */
   id: string;
   name: string;
-  /** Where the college is, never where its candidates come from. */
+  /** Where the college is registered, never where its candidates come from. */
   provinceCode: string;
   city: string;
   type: CollegeType;
@@ -34,3 +34,10 @@ export interface College {
   /** Set on a branch campus, which admits on lines of its own. */
   parentId: string | null;
 }
+
+/** 河北工业大学 and 西藏民族大学 stand outside the provinces that run them. */
+const PROVINCE_OF_CITY: Record<string, string> = { 天津市: "12", 咸阳市: "61" };
+
+/** The code of the province where a college's students live. */
+export const locationOf = ({ city, provinceCode }: College): string =>
+  PROVINCE_OF_CITY[city] ?? provinceCode;

@@ -20,3 +20,18 @@ export function describeTuition(t: Translate, tuition: number | null): string {
     ? t("terms.tuition.free")
     : t("terms.tuition.yearly", { tuition });
 }
+
+/** The campus that a plan's note names, if it names one. */
+export const campusIn = (note: string): string | null =>
+  note.split("；").find((fact) => fact.endsWith("校区")) ?? null;
+
+/** An outlying campus often admits far lower, so a major is never rated without it. */
+export function nameWithCampus({
+  name,
+  campus,
+}: {
+  name: string;
+  campus: string | null;
+}): string {
+  return campus ? `${name}（${campus}）` : name;
+}

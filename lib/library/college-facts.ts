@@ -1,4 +1,4 @@
-import type { College } from "@/lib/admission/college";
+import { type College, locationOf } from "@/lib/admission/college";
 import { provinceOf } from "@/lib/admission/provinces";
 import { joinFacts } from "@/lib/format";
 import type { Translate } from "@/lib/i18n";
@@ -11,10 +11,11 @@ const PEOPLES = /(朝鲜|土家|蒙古|布依|哈尼|傈僳|哈萨克|柯尔克�
 const townOf = (city: string): string =>
   city.replace(PEOPLES, "").replace(/(市|地区)$/, "");
 
-/** 湖北武汉, or 北京 alone. 河北工业大学 is registered in Hebei and stands in 天津, so it gets 天津. */
-export function placeOf({ provinceCode, city }: College): string {
+/** 湖北武汉, or 北京 alone. */
+export function placeOf(college: College): string {
+  const { city } = college;
   const town = townOf(city);
-  const province = provinceOf(provinceCode).name;
+  const province = provinceOf(locationOf(college)).name;
   if (MUNICIPALITIES.includes(town)) return town;
   return town === province ? city : province + town;
 }

@@ -66,6 +66,7 @@ export function aMajor(
     title: { name, fieldCodes: codes },
     requirement: { allOf: needs, anyOf: [] },
     tuition,
+    campus: null,
     admitsApart,
     lines,
     newest: newestCounted(lines),

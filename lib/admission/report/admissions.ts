@@ -22,6 +22,7 @@ import type { PastLine } from "./report";
 /** An ordinary major of the current plan. */
 export interface OfferedMajor extends Target {
   title: MajorTitle;
+  campus: string | null;
   requirement: SubjectRequirement;
   tuition: number | null;
   /** Nursing and art degrees often admit apart and far lower, so they do not stand for the college. */

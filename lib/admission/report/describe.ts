@@ -1,7 +1,7 @@
 import { formatCount, MISSING } from "@/lib/format";
 import type { Translate } from "@/lib/i18n";
 
-import { describeRequirement } from "../describe-programme";
+import { describeRequirement, nameWithCampus } from "../describe-programme";
 import { isCatalogueCode } from "../fields";
 import { describeChoice } from "../priorities";
 import type { Standing } from "../standing";
@@ -36,8 +36,10 @@ export function describeVerdict(
 
 export function describeMajorVerdict(
   t: Translate,
-  { outcome, name, requirement }: MajorVerdict,
+  major: MajorVerdict,
 ): string {
+  const { outcome, requirement } = major;
+  const name = nameWithCampus(major);
   if (outcome !== "subjectsClosed")
     return t(`advice.verdict.${outcome}`, { name });
   return t("advice.verdict.majorClosed", {

@@ -16,6 +16,7 @@ export function toReportMajor(
 ): ReportMajor {
   return {
     name: major.title.name,
+    campus: major.campus,
     requirement: major.requirement,
     tuition: major.tuition,
     lines: major.lines,

@@ -33,6 +33,8 @@ export interface Placing {
 
 export interface ReportMajor extends Placing {
   name: string;
+  /** Null where the plan names none. */
+  campus: string | null;
   /** Like the tuition, from the plan of `Report.planYear`. */
   requirement: SubjectRequirement;
   /** Yuan a year; 0 is free and null is unknown. */

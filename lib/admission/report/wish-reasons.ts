@@ -1,3 +1,5 @@
+import { locationOf } from "../college";
+import { nameWithCampus } from "../describe-programme";
 import { provinceOf } from "../provinces";
 import { isRiskier } from "./bands";
 import type { Candidate } from "./candidate";
@@ -21,7 +23,8 @@ function fieldReason(
       wanted && inField.some(({ title }) => title.name === name),
   );
   if (reached) {
-    const { name: major, band } = reached;
+    const { band } = reached;
+    const major = nameWithCampus(reached);
     return band && item.band && isRiskier(band, item.band)
       ? { kind: "fieldRiskier", major, band }
       : { kind: "fieldMet", major };
@@ -50,7 +53,7 @@ export function wishReason(
     case "region":
       return {
         kind: isMet ? "regionMet" : "regionUnmet",
-        province: provinceOf(college.provinceCode).name,
+        province: provinceOf(locationOf(college)).name,
       };
     case "tag": {
       const tag = college.tags.find((held) => values.includes(held));

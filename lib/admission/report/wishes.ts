@@ -1,3 +1,4 @@
+import { locationOf } from "../college";
 import { provincesOfRegion, type Priority } from "../priorities";
 import type { Admissions, OfferedMajor } from "./admissions";
 import type { Candidate } from "./candidate";
@@ -58,7 +59,7 @@ function testOf(
           provincesOfRegion(value, admissions.scale.province.code),
         ),
       );
-      return (_, { college }) => codes.has(college.provinceCode);
+      return (_, { college }) => codes.has(locationOf(college));
     }
     case "tag":
       return (_, { college }) =>

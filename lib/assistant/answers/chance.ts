@@ -16,6 +16,7 @@ import {
   type Verdict,
 } from "@/lib/admission/report/verdict";
 import { standingOf } from "@/lib/admission/standing";
+import { joinFacts } from "@/lib/format";
 import { inChinese as t } from "@/lib/i18n";
 
 import type { CollegeRow, MajorLineRow, Standing } from "../answer";
@@ -43,7 +44,7 @@ function toStanding(outcome: Outcome | null): Standing | undefined {
 }
 
 function toMajorRow(
-  { name, lines, tuition, requirement }: ReportMajor,
+  { name, campus, lines, tuition, requirement }: ReportMajor,
   outcome: Outcome | null,
 ): MajorLineRow {
   return {
@@ -51,7 +52,7 @@ function toMajorRow(
     lines,
     standing: toStanding(outcome),
     tuition: tuition ?? undefined,
-    note: describeRequirement(t, requirement),
+    note: joinFacts(describeRequirement(t, requirement), campus),
   };
 }
 

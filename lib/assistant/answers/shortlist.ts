@@ -11,7 +11,7 @@ import { describeReason } from "@/lib/admission/report/describe";
 import { bandOf, isWithinReach, ratioOf } from "@/lib/admission/report/placing";
 import { toneOf } from "@/lib/admission/report/reasons";
 import type { Report, ReportItem } from "@/lib/admission/report/report";
-import { formatCount } from "@/lib/format";
+import { formatCount, joinFacts } from "@/lib/format";
 import { inChinese as t } from "@/lib/i18n";
 
 import type { CollegeRow } from "../answer";
@@ -98,8 +98,12 @@ function entriesByMajor(
         (major.tuition ?? 0) <= maxTuition,
     )
     .map(({ college, major }): Entry => {
-      const { title, lines, tuition } = major;
-      const note = tuition ? `学费每年 ${formatCount(tuition)} 元` : undefined;
+      const { title, campus, lines, tuition } = major;
+      const note =
+        joinFacts(
+          campus,
+          tuition ? `学费每年 ${formatCount(tuition)} 元` : null,
+        ) || undefined;
       return {
         row: {
           college,
