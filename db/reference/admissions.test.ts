@@ -90,6 +90,14 @@ describeRealData("reports on the real lines", (db) => {
     },
   );
 
+  test("a reach is never rated above six in ten", async () => {
+    const { wholeBands } = await advise("湖南", "physics", 586, {
+      slipRank: 21_500,
+    });
+    const reaches = wholeBands().filter(({ band }) => band === "reach");
+    expect(Math.max(...reaches.map(({ odds }) => odds))).toBe(0.6);
+  });
+
   test("Zhejiang's top row shows its band, and places 清华 and 北大 by score", async () => {
     const { standing, items } = await advise("浙江", "general", 720);
     expect(describeRankSource(inChinese, standing)).toContain("1–331");

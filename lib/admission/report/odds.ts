@@ -3,10 +3,13 @@ import type { Candidate } from "./candidate";
 import oddsModel from "./odds-model.json";
 import type { Option } from "./options";
 import { chanceAt, logistic, TAIL_POWER, type Outlook } from "./outlook";
-import { pointsAbove, ratioOf } from "./placing";
+import { bandOf, pointsAbove, ratioOf } from "./placing";
 
 /** No college is certain, either way. */
 const DOUBT = 0.01;
+
+/** In the back-test, reaches that the model rated higher held less often than it said. */
+const BEST_REACH = 0.6;
 
 function worstRankAt(table: RankTable, score: number): number {
   const found = rankOfScore(table, score);
@@ -50,5 +53,6 @@ function chanceOf(candidate: Candidate, option: Option): number {
 }
 
 export function oddsOf(candidate: Candidate, option: Option): number {
-  return Math.min(Math.max(chanceOf(candidate, option), DOUBT), 1 - DOUBT);
+  const best = bandOf(candidate, option) === "reach" ? BEST_REACH : 1 - DOUBT;
+  return Math.min(Math.max(chanceOf(candidate, option), DOUBT), best);
 }
