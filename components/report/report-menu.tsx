@@ -13,6 +13,7 @@ import {
   useDeleteReport,
   useEditReport,
 } from "@/hooks/use-reports";
+import { useSheets } from "@/hooks/use-sheets";
 
 import { DeleteReportSheet } from "./delete-report-sheet";
 
@@ -21,42 +22,41 @@ const MAX_TITLE_LENGTH = 60;
 /** Rename and delete, for a saved report. */
 export function ReportMenu({ record, lock }: OpenReport) {
   const { t } = useTranslation();
-  const [sheet, setSheet] = useState<"menu" | "rename" | "delete" | null>(null);
+  const { sheet, showSheet } = useSheets<"menu" | "rename" | "delete">();
   const [typed, setTyped] = useState(record.title);
   const { rename } = useEditReport(record.id);
   const deletion = useDeleteReport();
 
   const title = typed.trim().replace(/\s+/g, " ");
   const tooLong = [...title].length > MAX_TITLE_LENGTH;
-  const close = () => setSheet(null);
+  const close = () => showSheet(null);
 
   return (
     <>
       <IconButton
         icon="ellipsis-horizontal"
         label={t("report.manage")}
-        onPress={() => setSheet("menu")}
+        onPress={() => showSheet("menu")}
       />
-      <Sheet open={sheet === "menu"} onClose={close} title={t("report.manage")}>
+      <Sheet {...sheet("menu")} title={t("report.manage")}>
         <View className="-mx-4">
           {lock !== "quota" && (
             <MenuRow
               icon="create"
               label={t("report.rename.title")}
-              onPress={() => setSheet("rename")}
+              onPress={() => showSheet("rename")}
             />
           )}
           <MenuRow
             destructive
             icon="trash"
             label={t("report.delete.action")}
-            onPress={() => setSheet("delete")}
+            onPress={() => showSheet("delete")}
           />
         </View>
       </Sheet>
       <ConfirmSheet
-        open={sheet === "rename"}
-        onClose={close}
+        {...sheet("rename")}
         title={t("report.rename.title")}
         confirmLabel={t("common.save")}
         disabled={title === "" || tooLong}
@@ -78,9 +78,8 @@ export function ReportMenu({ record, lock }: OpenReport) {
         />
       </ConfirmSheet>
       <DeleteReportSheet
-        open={sheet === "delete"}
+        {...sheet("delete")}
         reportTitle={record.title}
-        onClose={close}
         onConfirm={() => {
           deletion.mutate(record.id);
           close();

@@ -6,10 +6,14 @@ import { dataInfo } from "@/db/reference/data-info";
 import { addItem } from "@/db/user/checklist";
 import { addTurn } from "@/db/user/conversations";
 import { saveCountdown } from "@/db/user/countdowns";
-import { saveEssay } from "@/db/user/essays";
+import { listEssays, readEssay, saveEssay } from "@/db/user/essays";
 import { migrateUserTables } from "@/db/user/migrate";
 import { savedProfile } from "@/db/user/profile";
-import { saveReport } from "@/db/user/reports";
+import {
+  editSavedReport,
+  readSavedReport,
+  saveReport,
+} from "@/db/user/reports";
 import { answerWord, checkIn, readNextWord } from "@/db/user/vocabulary";
 import { buildReport } from "@/lib/admission/report/build";
 import { comingExamYear } from "@/lib/admission/years";
@@ -106,4 +110,25 @@ export async function storeSampleUser(
   });
   await addItem(db, "带一把雨伞");
   return report;
+}
+
+/** Stores enough for every route to show something, and returns what they should show. */
+export async function storeOneOfEach(db) {
+  const report = await storeSampleUser(db, {
+    profile: PROFILE,
+    reports: 1,
+    turns: 0,
+    studyDays: 1,
+  });
+  await editSavedReport(db, "report-1", (saved) => ({
+    ...saved,
+    aiInsight: "这份报告梯度合理。",
+  }));
+  const record = await readSavedReport(db, "report-1");
+  const [{ college, band }, { college: rival }] = report.items;
+  const [{ id: essayId }] = await listEssays(db);
+  const essay = await readEssay(db, essayId);
+  const [article] = await db.all("SELECT id, title FROM articles");
+  const [major] = await db.all("SELECT code, name FROM majors");
+  return { record, college, band, rival, essay, essayId, article, major };
 }

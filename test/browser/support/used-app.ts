@@ -1,33 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
 
-import { listEssays, readEssay } from "@/db/user/essays";
-import { readSavedReport } from "@/db/user/reports";
 import { addOwnMaterial } from "@/scripts/study/shelves";
 
 import { expect, navigate, openApp, persisted } from "./app";
 import { preinstall } from "./stored-data";
 import { signIn } from "../../support/members";
-import { PROFILE, storeSampleUser } from "../../support/sample-user";
-
-async function storeUser(db) {
-  const report = await storeSampleUser(db, {
-    profile: PROFILE,
-    reports: 1,
-    turns: 0,
-    studyDays: 1,
-  });
-  const record = {
-    ...(await readSavedReport(db, "report-1")),
-    aiInsight: "这份报告梯度合理。",
-  };
-  const [{ college, band }, { college: rival }] = report.items;
-  const [{ id: essayId }] = await listEssays(db);
-  const essay = await readEssay(db, essayId);
-  const [article] = await db.all("SELECT id, title FROM articles");
-  const [major] = await db.all("SELECT code, name FROM majors");
-  return { record, college, band, rival, essay, essayId, article, major };
-}
+import { storeOneOfEach } from "../../support/sample-user";
 
 async function download(page, path) {
   await navigate(page, path);
@@ -38,7 +17,7 @@ async function download(page, path) {
 
 /** Starts the app as a signed-in user of every tab left it, and returns what screens should then show. */
 export async function openUsedApp(page, { server, databaseFile, ...options }) {
-  const user = await preinstall(page.context(), databaseFile, storeUser);
+  const user = await preinstall(page.context(), databaseFile, storeOneOfEach);
   const { token, account, circle } = await signIn(server);
   const post = await circle.post({
     id: randomUUID(),
