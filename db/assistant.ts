@@ -1,3 +1,5 @@
+import memoize from "lodash/memoize";
+
 import { type Assistant, createAssistantOn } from "@/lib/assistant/assistant";
 
 import type { Sql } from "./database";
@@ -7,10 +9,10 @@ import { linesOfCollege } from "./reference/college-lines";
 import { collegeDetail } from "./reference/colleges";
 import { controlLines } from "./reference/control-lines";
 import { listQaEntries, loadQaSearch } from "./reference/knowledge";
+import { loadMajorIndex } from "./reference/major-index";
 import { programmesOfCollege } from "./reference/major-lines";
 import {
   collegesOffering,
-  listMajors,
   majorDetail,
   majorsOffered,
 } from "./reference/majors";
@@ -20,7 +22,7 @@ import { rankTable } from "./reference/rank-tables";
 export function createAssistant(db: Sql): Assistant {
   return createAssistantOn({
     colleges: () => loadCollegeIndex(db),
-    majors: () => listMajors(db),
+    majors: () => loadMajorIndex(db),
     qaEntries: () => listQaEntries(db),
     qaSearch: () => loadQaSearch(db),
     collegeFacts: (id) => collegeDetail(db, id),
@@ -38,3 +40,6 @@ export function createAssistant(db: Sql): Assistant {
       loadAdmissions(db, { provinceCode, track, score: 0 }, level),
   });
 }
+
+/** The one assistant of a database, for callers that have nowhere to keep it. */
+export const assistantOn = memoize(createAssistant);

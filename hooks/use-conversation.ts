@@ -1,8 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query";
-import memoize from "lodash/memoize";
 import { useId } from "react";
 
-import { createAssistant } from "@/db/assistant";
+import { assistantOn } from "@/db/assistant";
 import {
   addTurn,
   deleteConversation,
@@ -21,8 +20,6 @@ const LIST_KEY = ["conversations"];
 
 /** An answer fills a screen, so a conversation opens on very few turns and reads more on request. */
 const TURNS = { atFirst: 2, earlier: 10 };
-
-const assistantOn = memoize(createAssistant);
 
 export function useConversations() {
   return useLocalQuery(LIST_KEY, listConversations);

@@ -17,3 +17,7 @@ export function nextGaokao(now: Date): string {
     ? thisYears
     : `${now.getFullYear() + 1}-06-07`;
 }
+
+/** A stored time, to the minute, on the local clock. */
+export const formatTime = (isoTime: string): string =>
+  moment(isoTime).format("YYYY-MM-DD HH:mm");

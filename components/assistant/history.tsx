@@ -1,5 +1,4 @@
 import truncate from "lodash/truncate";
-import moment from "moment";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -15,6 +14,7 @@ import {
   useConversations,
   useDeleteConversation,
 } from "@/hooks/use-conversation";
+import { formatTime } from "@/lib/calendar";
 
 import { openConversation } from "./open-conversation";
 
@@ -46,7 +46,7 @@ export function ConversationRow({
         {conversation.title}
       </Text>
       <Text variant="caption" color="muted">
-        {moment(conversation.updatedAt).format("YYYY-MM-DD HH:mm")}
+        {formatTime(conversation.updatedAt)}
       </Text>
     </Touchable>
   );

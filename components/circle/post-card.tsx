@@ -1,4 +1,3 @@
-import moment from "moment";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -11,6 +10,7 @@ import { Notice } from "@/components/ui/notice";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { formatTime } from "@/lib/calendar";
 import { joinFacts } from "@/lib/format";
 
 import { Stars } from "./stars";
@@ -36,7 +36,7 @@ export function PostCard({ post, onMenu, onOpen }: PostCardProps) {
           </Text>
           <Text variant="caption" color="muted">
             {joinFacts(
-              moment(post.createdAt).format("YYYY-MM-DD HH:mm"),
+              formatTime(post.createdAt),
               post.isEdited && t("circle.edited"),
             )}
           </Text>

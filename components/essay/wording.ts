@@ -1,6 +1,5 @@
-import moment from "moment";
-
 import type { EssayGrading } from "@/db/user/essays";
+import { formatTime } from "@/lib/calendar";
 import { joinFacts } from "@/lib/format";
 import type { Translate } from "@/lib/i18n";
 
@@ -8,8 +7,5 @@ export function describeGrading(
   t: Translate,
   { examType, createdAt }: Pick<EssayGrading, "examType" | "createdAt">,
 ): string {
-  return joinFacts(
-    t(`study.exams.${examType}`),
-    moment(createdAt).format("YYYY-MM-DD HH:mm"),
-  );
+  return joinFacts(t(`study.exams.${examType}`), formatTime(createdAt));
 }

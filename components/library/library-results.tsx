@@ -7,7 +7,7 @@ import { Card } from "@/components/ui/card";
 import { MenuGroup, MenuRow } from "@/components/ui/menu";
 import { Section } from "@/components/ui/section";
 import type { CollegeIndex } from "@/db/reference/college-index";
-import type { MajorIndex } from "@/hooks/use-majors";
+import type { MajorIndex } from "@/db/reference/major-index";
 
 import { MatchingReading } from "./reading";
 

@@ -1,5 +1,4 @@
 import { router } from "expo-router";
-import moment from "moment";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -11,6 +10,7 @@ import { Text } from "@/components/ui/text";
 import type { OpenReport } from "@/hooks/use-reports";
 import { describeNotice } from "@/lib/admission/report/describe";
 import { isWarning } from "@/lib/admission/report/notices";
+import { formatTime } from "@/lib/calendar";
 
 /** The end of a report: ways to go further, the standing notes, and what it was made from. */
 export function ReportTools({ record, saved }: OpenReport) {
@@ -62,7 +62,7 @@ export function ReportTools({ record, saved }: OpenReport) {
       </Card>
       <Text variant="caption" color="muted" className="text-center">
         {t("report.madeFrom", {
-          time: moment(record.createdAt).format("YYYY-MM-DD HH:mm"),
+          time: formatTime(record.createdAt),
           version: record.dataVersion,
         })}
       </Text>

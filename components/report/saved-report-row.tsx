@@ -1,9 +1,9 @@
 import { router } from "expo-router";
-import moment from "moment";
 import { useTranslation } from "react-i18next";
 
 import { MenuRow } from "@/components/ui/menu";
 import type { ReportSummary } from "@/db/user/reports";
+import { formatTime } from "@/lib/calendar";
 import { joinFacts } from "@/lib/format";
 
 interface SavedReportRowProps {
@@ -24,7 +24,7 @@ export function SavedReportRow({
       icon="document-text"
       label={summary.title}
       detail={joinFacts(
-        moment(summary.createdAt).format("YYYY-MM-DD HH:mm"),
+        formatTime(summary.createdAt),
         t("report.collegeCount", { colleges: summary.itemCount }),
       )}
       value={value}

@@ -19,10 +19,11 @@ export interface CollegeDetail extends NamedCollege {
   firstClassDisciplines: string[];
 }
 
-const FIELDS = `
-  'id', id, 'name', name, 'pinyin', pinyin, 'provinceCode', province_code, 'city', city, 'type', type,
-  'tags', json(tags), 'ownership', ownership, 'level', level, 'parentId', parent_id,
-  'formerNames', json(former_names), 'aliases', json(aliases)`;
+/** The fields of a `College`. */
+export const COLLEGE_FIELDS = `'id', id, 'name', name, 'provinceCode', province_code, 'city', city, 'type', type,
+  'tags', json(tags), 'ownership', ownership, 'level', level, 'parentId', parent_id`;
+
+const FIELDS = `${COLLEGE_FIELDS}, 'pinyin', pinyin, 'formerNames', json(former_names), 'aliases', json(aliases)`;
 
 /** Every college in the ministry's order, each branch campus after its parent. */
 export function listColleges(db: Sql): Promise<NamedCollege[]> {

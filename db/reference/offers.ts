@@ -20,6 +20,7 @@ import { unpackRequirement } from "@/lib/admission/subjects";
 import { comparableYears, trackIn } from "@/lib/admission/tracks";
 import { DATA_YEARS, LATEST_YEAR } from "@/lib/admission/years";
 
+import { COLLEGE_FIELDS } from "./colleges";
 import { levelKey, poolKey } from "./schema";
 
 type Cell = number | null | undefined;
@@ -35,9 +36,6 @@ const NEWEST_FIRST = [...DATA_YEARS].reverse();
 const IN_POOL = "province = ? AND track = ? AND level = ?";
 const MAIN_LINES = `FROM college_lines WHERE ${IN_POOL} AND year = ? AND is_main`;
 const ORDINARY_MAJORS = `FROM programmes WHERE ${IN_POOL} AND admission_type = ${ADMISSION_TYPES.indexOf("ordinary")}`;
-
-const COLLEGE_FIELDS = `'id', id, 'name', name, 'provinceCode', province_code, 'city', city, 'type', type,
-  'tags', json(tags), 'ownership', ownership, 'level', level, 'parentId', parent_id`;
 
 /** A province has up to 20,000 majors, and one JSON string a column crosses the driver far faster than rows do. */
 async function selectColumns(

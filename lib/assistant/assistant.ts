@@ -1,5 +1,3 @@
-import { createMajorSearch } from "@/lib/search/majors";
-
 import type { Answer } from "./answer";
 import type { Library } from "./answers/desk";
 import { respond } from "./answers/respond";
@@ -33,9 +31,9 @@ async function loadLibrary(source: Source): Promise<Library> {
   return {
     lexicon: createLexicon({
       colleges,
-      majors,
+      majors: majors.all,
       collegeSearch: listed.nameSearch(),
-      majorSearch: createMajorSearch(majors),
+      majorSearch: majors.nameSearch,
     }),
     collegeById: new Map(colleges.map((college) => [college.id, college])),
     entryById: new Map(entries.map((entry) => [entry.id, entry])),

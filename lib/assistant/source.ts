@@ -22,7 +22,7 @@ export interface Source {
     all: SearchableCollege[];
     nameSearch(): NameSearch<College>;
   }>;
-  majors(): Promise<Major[]>;
+  majors(): Promise<{ all: Major[]; nameSearch: NameSearch<Major> }>;
   qaEntries(): Promise<QaEntry[]>;
   qaSearch(): Promise<QaSearch>;
   collegeFacts(id: string): Promise<CollegeFacts | null>;

@@ -21,6 +21,7 @@ const INPUTS = [
   "content/qa",
   "db/reference/schema.ts",
   "lib/format.ts",
+  "lib/input/any-of.ts",
   "lib/input/tidy.ts",
   "lib/knowledge",
   "lib/search/name-key.ts",

@@ -1,9 +1,9 @@
+import { anyOf } from "@/lib/input/any-of";
+
 /**
  * The phrases that show what a question is after. They match the sentence's shape (see `shapeOf`):
  * C college, M major, P place, T track, G elite tag, S score, R rank, Y year.
  */
-export const anyOf = (...patterns: RegExp[]): RegExp =>
-  new RegExp(patterns.map(({ source }) => source).join("|"));
 
 export const ASKS_CHANCE = anyOf(
   /能(不能|否)?(被C)?(上|进|录|报|考|去|读|冲|摸|够|走|学|行|过)|可(不可)?以(上|报|进|冲|去|读|录)/,

@@ -1,7 +1,8 @@
+import { anyOf } from "@/lib/input/any-of";
+
 import type { Intent, Question } from "../question";
 import { aspectCues } from "./aspects";
 import {
-  anyOf,
   ASKS_ADVICE,
   ASKS_CHANCE,
   ASKS_COMPARISON,

@@ -1,5 +1,6 @@
+import { anyOf } from "@/lib/input/any-of";
+
 import type { Intent } from "../question";
-import { anyOf } from "./cues";
 
 /** Errs towards care: a needless helpline costs little, and a missed one may cost a life. */
 const CRISIS = anyOf(

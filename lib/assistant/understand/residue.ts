@@ -1,4 +1,4 @@
-import { anyOf } from "./cues";
+import { anyOf } from "@/lib/input/any-of";
 
 /** Words that carry no question of their own. */
 const FILLER = anyOf(

@@ -1,10 +1,8 @@
 import type { AdmissionType } from "@/lib/admission/lines";
+import { anyOf } from "@/lib/input/any-of";
 import { tidy } from "@/lib/input/tidy";
 
 type Rules = [AdmissionType, RegExp][];
-
-const anyOf = (...patterns: RegExp[]) =>
-  new RegExp(patterns.map((pattern) => pattern.source).join("|"));
 
 /** A label is a batch, a plan category or a suffix to a college's name. Every word in one is meant. */
 const LABEL_RULES: Rules = [

@@ -2,7 +2,7 @@ import memoize from "lodash/memoize";
 import { z } from "zod";
 
 import type { Sql } from "@/db/database";
-import { listMajors } from "@/db/reference/majors";
+import { loadMajorIndex } from "@/db/reference/major-index";
 import { isCatalogueCode } from "@/lib/admission/fields";
 import {
   COST_TIERS,
@@ -19,7 +19,6 @@ import {
 import { findProvince } from "@/lib/admission/provinces";
 import { inChinese } from "@/lib/i18n";
 import { tidy } from "@/lib/input/tidy";
-import { createMajorSearch } from "@/lib/search/majors";
 
 import { typed } from "./request";
 
@@ -79,13 +78,8 @@ const choicesByName = memoize(
     ]),
 );
 
-const catalogue = memoize(listMajors);
-const majorSearch = memoize(async (db: Sql) =>
-  createMajorSearch(await catalogue(db)),
-);
-
 async function findInCatalogue(db: Sql, name: string): Promise<string[]> {
-  const majors = await catalogue(db);
+  const { all: majors, nameSearch } = await loadMajorIndex(db);
   if (
     isCatalogueCode(name) &&
     majors.some((major) => major.code.startsWith(name))
@@ -97,9 +91,7 @@ async function findInCatalogue(db: Sql, name: string): Promise<string[]> {
     majors.find(
       (major) => major.category === name || major.category === `${name}类`,
     )?.categoryCode;
-  return code
-    ? [code]
-    : (await majorSearch(db)).resolve(name).map((major) => major.code);
+  return code ? [code] : nameSearch.resolve(name).map((major) => major.code);
 }
 
 async function findValues(
